@@ -1,0 +1,37 @@
+import { hongKongDate } from './dates';
+import { isDueSoon, isOverdue, isPending } from './due';
+import { by } from './order';
+import { CASE_STATUSES, type CaseStatus, type CaseSummary } from './schemas/case';
+import type { CaseView } from './schemas/caseFilter';
+
+export const formatCaseNo = (year: number, serial: number): string =>
+  `C-${year}-${String(serial).padStart(4, '0')}`;
+
+/** By section, then urgent first, then due date, then number (9999 before 10000). */
+export const inListOrder = by<CaseSummary>(
+  row => CASE_STATUSES.indexOf(row.status),
+  row => (row.urgent ? 0 : 1),
+  row => row.dueDate,
+  row => row.caseNo.slice(0, 6),
+  row => Number(row.caseNo.slice(7)),
+);
+
+export const IS_IN_VIEW: Record<CaseView, (row: CaseSummary, today: string) => boolean> = {
+  open: row => row.status !== 'closed',
+  today: (row, today) =>
+    isPending(row) &&
+    (row.dueDate === today ||
+      (row.nextVisitAt !== null && hongKongDate(row.nextVisitAt) === today)),
+  overdue: isOverdue,
+  due_soon: isDueSoon,
+};
+
+export type StatusCounts = Record<CaseStatus, number>;
+
+export function tallyStatuses(
+  rows: Iterable<{ status: CaseStatus; count?: number }>,
+): StatusCounts {
+  const counts = Object.fromEntries(CASE_STATUSES.map(status => [status, 0])) as StatusCounts;
+  for (const { status, count = 1 } of rows) counts[status] += count;
+  return counts;
+}
