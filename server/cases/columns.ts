@@ -1,0 +1,59 @@
+import { caseSchema } from '../../domain/schemas/case';
+import { checkInSchema } from '../../domain/schemas/checkIn';
+import { historyEntrySchema } from '../../domain/schemas/history';
+import { itemSchema } from '../../domain/schemas/item';
+import { noteSchema } from '../../domain/schemas/note';
+import { photoSchema } from '../../domain/schemas/photo';
+import type { CaseCollection, Tables } from '../db/tables';
+
+export interface ChildTable {
+  collection: CaseCollection;
+  table: keyof Tables;
+  columns: readonly string[];
+  /** The order that the rules keep the collection in. */
+  order: string;
+}
+
+const child = (
+  collection: CaseCollection,
+  table: keyof Tables,
+  schema: { shape: object },
+  order: string,
+): ChildTable => ({ collection, table, columns: Object.keys(schema.shape), order });
+
+export const CHILD_TABLES = [
+  child('checkIns', 'check_ins', checkInSchema, '"arrivedAt"'),
+  child('items', 'items', itemSchema, '"recordedAt"'),
+  child('photos', 'photos', photoSchema, '"takenAt"'),
+  child('notes', 'notes', noteSchema, '"createdAt"'),
+  child('history', 'history', historyEntrySchema, 'seq'),
+];
+
+/** The fields of a case that are columns of `cases`. */
+export const CASE_COLUMNS = caseSchema
+  .keyof()
+  .exclude([
+    'checkIns',
+    'items',
+    'photos',
+    'notes',
+    'history',
+    'assigneeName',
+    'assigneeActive',
+  ]).options;
+
+export const quoted = (columns: readonly string[], prefix = ''): string =>
+  columns.map(column => `${prefix}"${column}"`).join(', ');
+
+const isInstant = (column: string) => /^at$|At$/.test(column) && column !== 'editedAt';
+
+/** A select list whose instants read as they do in the API, also inside JSON. */
+export const selectList = (table: string, columns: readonly string[]): string =>
+  columns
+    .map(column =>
+      isInstant(column) ? `iso(${table}."${column}") as "${column}"` : `${table}."${column}"`,
+    )
+    .join(', ');
+
+export const ASSIGNEE_COLUMNS = 'users.name as "assigneeName", users.active as "assigneeActive"';
+export const JOIN_ASSIGNEE = 'left join users on users.id = cases."assigneeId"';

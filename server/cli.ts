@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { parseArgs } from 'node:util';
+import { z } from 'zod';
+import { Refusal } from '../domain/errors';
+import { email } from '../domain/schemas/fields';
+import { newStaffSchema } from '../domain/schemas/user';
+import { readSettings, SetupError } from './config';
+import { connect, type Database } from './db/connection';
+import { migrate } from './db/migrate';
+import { describeRefusal } from './http/errorReplies';
+import { parseInput } from './http/validation';
+import { runCommand } from './runCommand';
+import { createAccount, findByEmail, resetPassword } from './users/accounts';
+
+const USAGE = `Usage: npm run -s cli -- <command>
+
+  create-admin --name NAME --email EMAIL
+  reset-password --email EMAIL`;
+
+type Command = (db: Database, options: unknown) => Promise<string>;
+
+const COMMANDS: Record<string, Command> = {
+  async 'create-admin'(db, options) {
+    const fields = parseInput(newStaffSchema.omit({ id: true, role: true }), options);
+    const staff = { ...fields, id: randomUUID(), role: 'admin' } as const;
+    const { temporaryPassword } = await createAccount(db, staff, Date.now());
+    return `Created ${fields.email}. Sign in with this temporary password:\n${temporaryPassword}`;
+  },
+
+  async 'reset-password'(db, options) {
+    const address = parseInput(z.object({ email }), options).email;
+    const user = await findByEmail(db, address);
+    if (!user) throw new SetupError(`No account has the e-mail ${address}.`);
+    const password = await db.transaction().execute(trx => resetPassword(trx, user.id, Date.now()));
+    return `Reset ${address}. Sign in with this temporary password:\n${password}`;
+  },
+};
+
+runCommand(async () => {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    strict: false,
+    options: { name: { type: 'string' }, email: { type: 'string' } },
+  });
+  const command = COMMANDS[positionals.join(' ')];
+  if (!command) throw new SetupError(USAGE);
+
+  const db = await connect(readSettings(process.env).DATABASE_URL);
+  try {
+    await migrate(db);
+    console.log(await command(db, values));
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const { message, fields = {} } = describeRefusal(error, 'en');
+    const lines = Object.entries(fields).map(([field, problem]) => `--${field}: ${problem}.`);
+    throw new SetupError(lines.join('\n') || message);
+  } finally {
+    await db.destroy();
+  }
+});

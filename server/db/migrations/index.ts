@@ -1,0 +1,10 @@
+import { accounts } from './001_accounts';
+import { cases } from './002_cases';
+import { notifications } from './003_notifications';
+
+/** A released migration never changes. Add a new one. */
+export const MIGRATIONS: Record<string, string> = {
+  '001_accounts': accounts,
+  '002_cases': cases,
+  '003_notifications': notifications,
+};

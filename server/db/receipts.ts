@@ -1,0 +1,45 @@
+import { Refusal } from '../../domain/errors';
+import type { Actor } from '../../domain/schemas/user';
+import type { Database } from './connection';
+
+/** Who is writing, and the idempotency key that the request carries. */
+export interface Writer {
+  actor: Actor;
+  key?: string;
+}
+
+/**
+ * Records the key in the transaction of its effect, so a refusal leaves no receipt.
+ * Returns false for a replay. A replay that races the original waits here for its verdict.
+ */
+export async function claimReceipt(
+  trx: Database,
+  { actor, key }: Writer,
+  operation: string,
+): Promise<boolean> {
+  if (key === undefined) return true;
+  const { numInsertedOrUpdatedRows } = await trx
+    .insertInto('receipts')
+    .values({ userId: actor.id, key, operation })
+    .onConflict(conflict => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  if (numInsertedOrUpdatedRows) return true;
+  if (!(await hasReceipt(trx, { actor, key }, operation))) throw new Refusal('key_reused');
+  return false;
+}
+
+/** Whether the key has already been used for an operation that starts with this text. */
+export async function hasReceipt(
+  db: Database,
+  { actor, key }: Writer,
+  operation: string,
+): Promise<boolean> {
+  if (key === undefined) return false;
+  const receipt = await db
+    .selectFrom('receipts')
+    .select('key')
+    .where(eb => eb.and({ userId: actor.id, key }))
+    .where('operation', '^@', operation)
+    .executeTakeFirst();
+  return receipt !== undefined;
+}

@@ -1,0 +1,22 @@
+import { authRoutes } from '../auth/routes';
+import { officeCaseRoutes } from '../cases/officeRoutes';
+import { caseReadRoutes } from '../cases/readRoutes';
+import { siteWorkRoutes } from '../cases/siteRoutes';
+import { notificationRoutes } from '../notifications/routes';
+import { photoRoutes } from '../photos/routes';
+import { syncRoutes } from '../sync/routes';
+import { userRoutes } from '../users/routes';
+import { healthRoutes } from './health';
+import type { Routes } from './routes';
+
+export const FEATURES: Routes[] = [
+  healthRoutes,
+  authRoutes,
+  userRoutes,
+  caseReadRoutes,
+  officeCaseRoutes,
+  siteWorkRoutes,
+  photoRoutes,
+  notificationRoutes,
+  syncRoutes,
+];

@@ -1,0 +1,93 @@
+import { expect, test } from 'vitest';
+import { inListOrder, IS_IN_VIEW } from '../../domain/caseList';
+import { hongKongMoment, toInstant } from '../../domain/dates';
+import { CASE_STATUSES } from '../../domain/schemas/case';
+import { CASE_VIEWS } from '../../domain/schemas/caseFilter';
+import { ok } from '../support/client';
+import { caseIn, openCase } from '../support/firm';
+import { stamp } from '../support/inputs';
+import { useFirm } from '../support/useFirm';
+
+const firm = useFirm();
+
+const list = (query, as = firm.admin) => ok(as.get(`/cases?${new URLSearchParams(query)}`));
+const idsOf = rows => rows.map(row => row.id);
+
+async function everyPage(query) {
+  const rows = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await list({ ...query, assigneeId: firm.tech.id, limit: 2, cursor });
+    expect('counts' in page).toBe(cursor === '');
+    rows.push(...page.cases);
+    cursor = page.nextCursor;
+  }
+  return rows;
+}
+
+test('pages, order, counts and views agree with the rules that the phone uses', async () => {
+  const today = '2026-03-10';
+  firm.server.setTime(hongKongMoment(today));
+  const variants = [
+    { dueDate: '2026-03-09' },
+    { dueDate: today },
+    { dueDate: '2026-03-11', nextVisitAt: toInstant(hongKongMoment('2026-03-11')) },
+    { dueDate: '2026-03-12', urgent: true, nextVisitAt: toInstant(hongKongMoment(today)) },
+  ];
+  const all = await Promise.all(
+    CASE_STATUSES.flatMap(status =>
+      variants.map(fields => caseIn(status, firm.admin, firm.tech, fields)),
+    ),
+  );
+  const assigned = all.filter(record => record.assigneeId).sort(inListOrder);
+
+  expect(idsOf(await everyPage({}))).toEqual(idsOf(assigned));
+  for (const view of CASE_VIEWS) {
+    const expected = assigned.filter(record => IS_IN_VIEW[view](record, today));
+    expect([view, idsOf(await everyPage({ view }))]).toEqual([view, idsOf(expected)]);
+  }
+  expect(await list({ status: 'returned' }, firm.tech)).toMatchObject({
+    cases: variants.map(() => ({ status: 'returned' })),
+    counts: { draft: 0, assigned: 4, in_progress: 4, submitted: 4, returned: 4, closed: 4 },
+    flagged: { overdue: 3, urgent: 4 },
+  });
+});
+
+test('closed cases can be listed newest first', async () => {
+  const closed = [];
+  for (const urgent of [true, false, true]) {
+    closed.unshift(await caseIn('closed', firm.admin, firm.tech, { urgent }));
+  }
+  expect(idsOf(await everyPage({ sort: 'last_closed' }))).toEqual(idsOf(closed));
+});
+
+test('search finds a case however its words are typed, and has no wildcards', async () => {
+  const record = await openCase(firm.admin, {
+    assigneeId: firm.tech.id,
+    siteAddress: '九龍茘枝角道３８號啓德邨𨋢口 SHA TIN',
+    reference: 'WS/24-17',
+    contactName: 'Mrs O’Neil',
+    contactPhone: '9123 4567',
+  });
+  const finds = async (q, as) => idsOf((await list({ q }, as)).cases).includes(record.id);
+  const found = [
+    ...['荔枝角道38號', '啟德村', '𨋢口', '德', 'shatin', 'tin 38 sha', 'ws2417', "o'neil"],
+    ...['91234567', '+852 9123-4567', '９１２３', record.caseNo.toLowerCase(), ' '],
+  ];
+  for (const as of [firm.admin, firm.tech]) {
+    for (const q of found) expect([q, await finds(q, as)]).toEqual([q, true]);
+    for (const q of ['%', '_', 's%n', 'sh_tin', '\\', '荔枝角道39號', "'; --"]) {
+      expect([q, await finds(q, as)]).toEqual([q, false]);
+    }
+  }
+  await ok(firm.admin.patch(`/cases/${record.id}`, { siteAddress: '太古城', updatedAt: stamp() }));
+  expect([await finds('太古'), await finds('shatin')]).toEqual([true, false]);
+});
+
+test.each(['limit=201', 'limit=0', 'cursor=nonsense', 'cursor=WzFd', 'status=lost'])(
+  '%s is refused by name',
+  async query => {
+    const { status, body } = await firm.admin.get(`/cases?${query}`);
+    expect(status).toBe(400);
+    expect(Object.keys(body.fields)[0]).toContain(query.split('=')[0]);
+  },
+);
