@@ -2,6 +2,7 @@ import type { Generated } from 'kysely';
 import type { CaseAlert } from '../../domain/schemas/alert';
 import type { Case } from '../../domain/schemas/case';
 import type { CheckIn } from '../../domain/schemas/checkIn';
+import type { Company } from '../../domain/schemas/company';
 import type { HistoryEntry } from '../../domain/schemas/history';
 import type { ReportItem } from '../../domain/schemas/item';
 import type { CaseNote } from '../../domain/schemas/note';
@@ -50,4 +51,5 @@ export interface Tables {
   history: HistoryEntry & { seq: Generated<number> };
   deleted_files: { objectKey: string; deletedAt: string };
   notifications: NotificationRow;
+  company: Company & { logo: Buffer | null };
 }

@@ -2,6 +2,7 @@ import { authRoutes } from '../auth/routes';
 import { officeCaseRoutes } from '../cases/officeRoutes';
 import { caseReadRoutes } from '../cases/readRoutes';
 import { siteWorkRoutes } from '../cases/siteRoutes';
+import { companyRoutes } from '../company/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { photoRoutes } from '../photos/routes';
 import { syncRoutes } from '../sync/routes';
@@ -13,6 +14,7 @@ export const FEATURES: Routes[] = [
   healthRoutes,
   authRoutes,
   userRoutes,
+  companyRoutes,
   caseReadRoutes,
   officeCaseRoutes,
   siteWorkRoutes,

@@ -1,10 +1,12 @@
 import { accounts } from './001_accounts';
 import { cases } from './002_cases';
 import { notifications } from './003_notifications';
+import { company } from './004_company';
 
 /** A released migration never changes. Add a new one. */
 export const MIGRATIONS: Record<string, string> = {
   '001_accounts': accounts,
   '002_cases': cases,
   '003_notifications': notifications,
+  '004_company': company,
 };
