@@ -3,6 +3,18 @@ import { runCommand } from './runCommand';
 import { startServer } from './startServer';
 
 runCommand(async () => {
-  const server = await startServer(readSettings(process.env));
-  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void server.stop());
+  const { url, app, stop } = await startServer(readSettings(process.env));
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    // Not `once`: under npm the signal can arrive twice, and the second would cut requests short.
+    process.on(signal, () => {
+      app.log.info({ signal }, 'stopping');
+      void stop();
+    });
+  }
+  // Node's own report would print the error's fields, which can hold a row's values.
+  process.on('uncaughtException', err => {
+    app.log.fatal({ err }, 'crashed');
+    process.exit(1);
+  });
+  app.log.info({ url }, 'ready');
 });

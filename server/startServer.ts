@@ -1,9 +1,11 @@
 import type { FastifyInstance } from 'fastify';
+import { startChores } from './chores';
 import type { Settings } from './config';
-import { connect } from './db/connection';
+import { connect, SERVING_PATIENCE } from './db/connection';
 import { migrate } from './db/migrate';
 import { buildApp } from './http/app';
-import { startReminderSweep } from './notifications/sweep';
+import { listen } from './http/listen';
+import { openBucketStore } from './photos/bucketStore';
 import { openDirectoryStore } from './photos/directoryStore';
 import type { Services } from './services';
 import { openChangeFeed } from './sync/changeFeed';
@@ -12,6 +14,7 @@ export interface RunningServer {
   url: string;
   app: FastifyInstance;
   services: Services;
+  /** Finishes the requests under way and answers the waiting polls. */
   stop(): Promise<void>;
 }
 
@@ -20,24 +23,38 @@ interface Options {
   logLevel?: string;
 }
 
+const openPhotoStore = (settings: Settings) =>
+  settings.MEDIA_DIR === undefined
+    ? openBucketStore(settings)
+    : openDirectoryStore(settings.MEDIA_DIR);
+
 export async function startServer(
   settings: Settings,
-  { now = Date.now, logLevel = 'info' }: Options = {},
+  { now = Date.now, logLevel = settings.LOG_LEVEL }: Options = {},
 ): Promise<RunningServer> {
-  const db = await connect(settings.DATABASE_URL);
-  await migrate(db);
-  const photoStore = await openDirectoryStore(settings.MEDIA_DIR);
+  const photoStore = await openPhotoStore(settings);
+  // A migration may take longer than any request is allowed.
+  const patientDb = await connect(settings.DATABASE_URL);
+  await migrate(patientDb).finally(() => patientDb.destroy());
+
+  const db = await connect(settings.DATABASE_URL, SERVING_PATIENCE);
   const feed = await openChangeFeed(settings.DATABASE_URL);
   const services = { db, photoStore, feed, now };
+  const disconnect = () => Promise.all([feed.close(), db.destroy()]);
 
-  const app = await buildApp(services, logLevel);
-  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-  const stopSweep = startReminderSweep(services, app.log);
-
-  async function stop() {
-    await stopSweep();
-    await Promise.all([app.close(), feed.close()]);
-    await db.destroy();
+  try {
+    const app = await buildApp(services, settings, logLevel);
+    const { url, drain } = await listen(app, settings);
+    const stopChores = startChores(services, settings, app.log);
+    const stop = async () => {
+      feed.releaseWaiters();
+      await Promise.all([drain(), stopChores()]);
+      await disconnect();
+    };
+    let stopped: Promise<void> | undefined;
+    return { url, app, services, stop: () => (stopped ??= stop()) };
+  } catch (error) {
+    await disconnect();
+    throw error;
   }
-  return { url, app, services, stop };
 }

@@ -61,10 +61,14 @@ export const authRoutes: Routes = async (app, services) => {
     },
   );
 
-  app.post('/auth/logout', { config: BEFORE_PASSWORD_CHANGE }, async ({ session }, reply) => {
-    await endSession(db, session.id, now());
-    await setPushToken(db, session.user.id, null);
-    feed.announce([session.user.id]);
-    return reply.status(204).send();
-  });
+  app.post(
+    '/auth/logout',
+    { config: BEFORE_PASSWORD_CHANGE, schema: { response: { 204: z.undefined() } } },
+    async ({ session }, reply) => {
+      await endSession(db, session.id, now());
+      await setPushToken(db, session.user.id, null);
+      feed.announce([session.user.id]);
+      return reply.status(204).send();
+    },
+  );
 };

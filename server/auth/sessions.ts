@@ -102,3 +102,13 @@ export async function endSessionsOf(
     .where('id', 'is distinct from', keptSessionId)
     .execute();
 }
+
+/** An ended session stays until it would have expired, so that its phone can still be told why. */
+export async function removeOldSessions(db: Database, now: number): Promise<void> {
+  for (const table of ['access_tokens', 'sessions'] as const) {
+    await db
+      .deleteFrom(table)
+      .where('expiresAt', '<', toInstant(now - DAY))
+      .execute();
+  }
+}

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { sql } from 'kysely';
-import { toInstant } from '../../domain/dates';
+import { DAY, toInstant } from '../../domain/dates';
 import { Refusal } from '../../domain/errors';
 import type { Services } from '../services';
 
@@ -45,4 +45,11 @@ export async function throttleGuess(
     returning key`.execute(db);
   if (rows.length === 0) throw new Refusal('too_many_requests');
   return false;
+}
+
+export async function forgetOldFailures({ db, now }: Services): Promise<void> {
+  await db
+    .deleteFrom('sign_in_failures')
+    .where('retryAt', '<', toInstant(now() - DAY))
+    .execute();
 }

@@ -4,6 +4,7 @@ import type { Case } from '../../domain/schemas/case';
 import { searchTextOf } from '../../domain/search';
 import type { Database } from '../db/connection';
 import { insertAlerts } from '../notifications/insertAlerts';
+import { recordDeletion } from '../photos/deletedFiles';
 import { CASE_COLUMNS, CHILD_TABLES, quoted, type ChildTable } from './columns';
 import type { StoredCase } from './readCase';
 
@@ -63,9 +64,7 @@ function* changeStatements(before: StoredCase, after: Case) {
 
   const keptKeys = new Set(after.photos.map(photo => photo.objectKey));
   for (const { objectKey } of before.photos) {
-    if (keptKeys.has(objectKey)) continue;
-    yield sql`insert into deleted_files values (${objectKey}, ${after.updatedAt})
-      on conflict do nothing`;
+    if (!keptKeys.has(objectKey)) yield recordDeletion(objectKey, after.updatedAt);
   }
 }
 

@@ -1,14 +1,18 @@
 import { userInfo } from 'node:os';
-import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { SECOND, toInstant } from '../../domain/dates';
 import { SetupError } from '../config';
+import { reasonFor } from '../outage';
+import { poolForKysely } from './pool';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 
 const POOL_SIZE = 10;
-const MAX_PREPARED_STATEMENTS = 500;
+
+/** How long a request waits for a silent database, and the database for a silent server. */
+export const SERVING_PATIENCE = 45 * SECOND;
 
 // pg looks only at $USER, which services and containers often lack; psql asks the system.
 pg.defaults.user ??= userInfo().username;
@@ -25,42 +29,47 @@ export const clientOptions = (connectionString: string): pg.ClientConfig => ({
   application_name: 'tidemark',
   connectionTimeoutMillis: 5 * SECOND,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND,
 });
 
-export function unreachable(connectionString: string, error: unknown): SetupError {
-  const { message, code } = error as NodeJS.ErrnoException;
-  const { host, port, user } = new pg.Client(connectionString);
-  return new SetupError(
-    `Cannot use PostgreSQL at ${host}:${port} as "${user}": ${message || code}. ` +
+function describeTarget(connectionString: string) {
+  try {
+    const { host, port, user } = new pg.Client(connectionString);
+    return `PostgreSQL at ${host}:${port} as "${user}"`;
+  } catch {
+    return 'PostgreSQL';
+  }
+}
+
+export const unreachable = (connectionString: string, error: unknown): SetupError =>
+  new SetupError(
+    `Cannot use ${describeTarget(connectionString)}: ${reasonFor(error)}. ` +
       'Start it, or set DATABASE_URL to postgres://user:password@host:port/database.',
   );
-}
 
-/** Names each statement, so that a connection plans it once. Kysely alone prepares none. */
-function withPreparedStatements(pool: pg.Pool): PostgresPool {
-  const names = new Map<string, string>();
-  const nameOf = (text: string) => {
-    if (!names.has(text) && names.size < MAX_PREPARED_STATEMENTS) names.set(text, `s${names.size}`);
-    return names.get(text);
-  };
-  return {
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]) =>
-        client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
-    },
-  };
-}
+// "Saved" must mean on disk, however the database was tuned. A stricter setting stands.
+const COMMIT_TO_DISK = `select set_config('synchronous_commit', 'on', false)
+  where current_setting('synchronous_commit') = 'off'`;
 
-export async function connect(connectionString: string): Promise<Database> {
-  const pool = new pg.Pool({ ...clientOptions(connectionString), max: POOL_SIZE });
+/** With a patience of 0, a statement or a transaction may take any time. */
+export async function connect(connectionString: string, patience = 0): Promise<Database> {
+  const pool = new pg.Pool({
+    ...clientOptions(connectionString),
+    max: POOL_SIZE,
+    query_timeout: patience,
+    // The idle limit frees a case whose lock is held by a machine that has vanished.
+    onConnect: client =>
+      client.query(`set idle_in_transaction_session_timeout = ${patience}; ${COMMIT_TO_DISK}`),
+  });
   // A cut connection fails its own query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', client => client.on('error', () => undefined));
-  await pool.query('select').catch(error => Promise.reject(unreachable(connectionString, error)));
-  return new Kysely({ dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }) });
+  try {
+    await pool.query('select');
+  } catch (error) {
+    throw unreachable(connectionString, error);
+  }
+  return new Kysely({ dialect: new PostgresDialect({ pool: poolForKysely(pool) }) });
 }
 
 export const violates = (error: unknown, constraint: string): boolean =>

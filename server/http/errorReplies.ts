@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ERROR_STATUS, Refusal, type ErrorCode, type ErrorReply } from '../../domain/errors';
 import { describeProblem, languageFor, type Language } from '../../locales';
+import { Outage } from '../outage';
 import { translatorFor } from '../translate';
 
 const CODE_BY_STATUS: Record<number, ErrorCode> = {
@@ -23,6 +24,7 @@ export function describeRefusal({ code, details }: Refusal, language: Language):
 
 function toRefusal(error: FastifyError | Refusal) {
   if (error instanceof Refusal) return error;
+  if (error instanceof Outage) return new Refusal('unavailable');
   const status = error.statusCode ?? 500;
   return new Refusal(CODE_BY_STATUS[status] ?? (status < 500 ? 'invalid_input' : 'server_error'));
 }

@@ -42,7 +42,7 @@ export function requireSignIn(app: FastifyInstance, services: Services): void {
   });
 }
 
-const keyHeader = z.object({ 'idempotency-key': id.optional() });
+export const keyHeader = z.object({ 'idempotency-key': id.optional() });
 
 export const writerOf = (request: FastifyRequest): Writer => ({
   actor: request.session.user,

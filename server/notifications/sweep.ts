@@ -1,11 +1,8 @@
-import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
-import { SECOND, toInstant } from '../../domain/dates';
+import { toInstant } from '../../domain/dates';
 import { dueDatesToAlert } from '../../domain/due';
 import { IS_PENDING } from '../cases/filters';
 import type { Services } from '../services';
-
-const SWEEP_INTERVAL = 30 * SECOND;
 
 /** Writes the reminders that are true now. A unique index keeps each to once, across processes. */
 export async function sendDueReminders({ db, feed, now }: Services): Promise<void> {
@@ -27,15 +24,4 @@ export async function sendDueReminders({ db, feed, now }: Services): Promise<voi
     on conflict do nothing
     returning "userId"`.execute(db);
   feed.announce(rows.map(row => row.userId));
-}
-
-export function startReminderSweep(services: Services, log: FastifyBaseLogger) {
-  const sweep = () =>
-    sendDueReminders(services).catch(err => log.error({ err }, 'reminder sweep failed'));
-  let latest = sweep();
-  const timer = setInterval(() => (latest = latest.then(sweep)), SWEEP_INTERVAL);
-  return () => {
-    clearInterval(timer);
-    return latest;
-  };
 }

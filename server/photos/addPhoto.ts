@@ -1,10 +1,12 @@
 import { hash } from 'node:crypto';
+import { Refusal } from '../../domain/errors';
 import type { PhotoFile, PhotoMeta } from '../../domain/schemas/photo';
 import type { WriteReply } from '../../domain/schemas/replies';
 import { assertAccess, changeCase } from '../cases/changeCase';
 import { hasReceipt, type Writer } from '../db/receipts';
 import type { Services } from '../services';
 import { checkPhoto } from './checkPhoto';
+import { discardUpload, postponeRemoval } from './deletedFiles';
 import { thumbnailKeyOf } from './photoStore';
 
 /** Refuses before any work is spent on the file. A replay passes, whatever has happened since. */
@@ -33,6 +35,7 @@ export async function addPhoto(
   const sha256 = hash('sha256', bytes);
   // A resend lands on the same key, and different bytes can never replace a stored photo.
   const objectKey = `${hash('sha256', `${caseId} ${meta.id} ${sha256}`).slice(0, 40)}.jpg`;
+  await postponeRemoval(services, objectKey);
   await Promise.all([
     services.photoStore.put(objectKey, bytes),
     services.photoStore.put(thumbnailKeyOf(objectKey), thumbnail),
@@ -40,7 +43,13 @@ export async function addPhoto(
 
   const file: PhotoFile = { objectKey, sha256, width, height, uploadState: 'done' };
   const payload = { ...meta, file };
-  const reply = await changeCase(services, writer, caseId, { op: 'addPhoto', payload });
-  const recorded = reply.case?.photos.find(photo => photo.id === meta.id);
-  return { ...reply, objectKey: recorded?.objectKey ?? objectKey };
+  try {
+    const reply = await changeCase(services, writer, caseId, { op: 'addPhoto', payload });
+    const recorded = reply.case?.photos.find(photo => photo.id === meta.id);
+    if (recorded?.objectKey !== objectKey) await discardUpload(services, objectKey);
+    return { ...reply, objectKey: recorded?.objectKey ?? objectKey };
+  } catch (error) {
+    if (error instanceof Refusal) await discardUpload(services, objectKey);
+    throw error;
+  }
 }

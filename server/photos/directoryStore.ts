@@ -1,34 +1,63 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import * as fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { PhotoStore } from './photoStore';
+import { SetupError } from '../config';
+import { reasonFor } from '../outage';
+import { reportingOutages, type PhotoStore } from './photoStore';
 
 /** A new name in a folder is on disk only once the folder itself is flushed. */
 async function flushFolder(path: string) {
-  const folder = await open(path, 'r');
+  const folder = await fs.open(path, 'r');
   await folder.sync().finally(() => folder.close());
 }
 
 export async function openDirectoryStore(root: string): Promise<PhotoStore> {
-  await mkdir(root, { recursive: true, mode: 0o700 });
+  // Made only here. Should the disk be unmounted, writes fail and do not land beneath it.
+  const incoming = join(root, 'incoming');
+  try {
+    await fs.mkdir(incoming, { recursive: true, mode: 0o700 });
+    await Promise.all([root, incoming].map(path => fs.access(path, fs.constants.W_OK)));
+  } catch (error) {
+    throw new SetupError(`MEDIA_DIR must be a folder that can be written: ${reasonFor(error)}.`);
+  }
+
   // 256 subfolders keep each one small enough to list and back up.
   const pathOf = (key: string) => join(root, key.slice(0, 2), key);
 
-  return {
+  // A folder that another upload has just made may not be on disk yet.
+  const flushed = new Set<string>();
+  async function ensureFolder(folder: string) {
+    const isNew = await fs.mkdir(folder, { recursive: true, mode: 0o700 });
+    if (isNew || !flushed.has(folder)) await flushFolder(root);
+    flushed.add(folder);
+  }
+
+  return reportingOutages({
     async put(key, bytes) {
       const path = pathOf(key);
-      if (await mkdir(dirname(path), { recursive: true })) await flushFolder(root);
-      const partial = `${path}.${randomUUID()}.part`;
+      const partial = join(incoming, `${randomUUID()}.part`);
       try {
-        await writeFile(partial, bytes, { flush: true });
-        await rename(partial, path);
+        await fs.writeFile(partial, bytes, { flush: true });
+        await ensureFolder(dirname(path));
+        await fs.rename(partial, path);
       } catch (error) {
-        await rm(partial, { force: true });
+        await fs.rm(partial, { force: true });
         throw error;
       }
       await flushFolder(dirname(path));
     },
-    get: key => readFile(pathOf(key)),
-    remove: key => rm(pathOf(key), { force: true }),
-  };
+    get: key => fs.readFile(pathOf(key)),
+    async remove(key) {
+      // On an unmounted disk every file would seem to be gone already.
+      await fs.access(incoming);
+      await fs.rm(pathOf(key), { force: true });
+    },
+    async removeUnfinished(begunBefore) {
+      const names = (await fs.readdir(incoming)).filter(name => name.endsWith('.part'));
+      for (const path of names.map(name => join(incoming, name))) {
+        const file = await fs.stat(path).catch(() => undefined);
+        if (file && file.mtimeMs < begunBefore) await fs.rm(path, { force: true });
+      }
+    },
+  });
 }

@@ -6,7 +6,7 @@ import { MAX_PHOTO_BYTES, photoMetaSchema } from '../../domain/schemas/photo';
 import { writeReplySchema } from '../../domain/schemas/replies';
 import { idParams, type Routes } from '../http/routes';
 import { writerOf } from '../http/signInCheck';
-import { readUpload } from '../http/upload';
+import { readUpload, uploadForm } from '../http/upload';
 import { parseInput } from '../http/validation';
 import { addPhoto, assertMayUpload } from './addPhoto';
 import { thumbnailKeyOf } from './photoStore';
@@ -14,7 +14,13 @@ import { thumbnailKeyOf } from './photoStore';
 export const photoRoutes: Routes = async (app, services) => {
   app.post(
     CHANGE_ROUTES.addPhoto.path,
-    { schema: { params: idParams, response: { 200: writeReplySchema } } },
+    {
+      schema: {
+        params: idParams,
+        form: uploadForm('meta', photoMetaSchema),
+        response: { 200: writeReplySchema },
+      },
+    },
     async request => {
       const writer = writerOf(request);
       // Read first: a phone that is refused while still sending sees only a broken connection.
@@ -31,6 +37,7 @@ export const photoRoutes: Routes = async (app, services) => {
       schema: {
         params: z.object({ key: z.string().regex(/^[0-9a-f]+\.jpg$/) }),
         querystring: z.object({ size: z.enum(['full', 'thumb']).default('full') }),
+        sendsFile: ['image/jpeg'],
       },
     },
     async ({ session, params: { key }, query }, reply) => {

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import { SECOND } from '../../domain/dates';
-import { clientOptions } from '../db/connection';
+import { clientOptions, SERVING_PATIENCE } from '../db/connection';
 
 /** Stands for every administrator. Any other member of an audience is a user's id. */
 export const OFFICE = 'office';
@@ -15,7 +15,9 @@ export interface ChangeFeed {
   /** Call after the commit. NOTIFY inside a transaction would make all commits take turns. */
   announce(audience: string[]): void;
   subscribe(audience: string[], wake: () => void): () => void;
-  isClosed(): boolean;
+  /** Ends all waiting. Requests that are still finishing go on announcing to other processes. */
+  releaseWaiters(): void;
+  mayWait(): boolean;
   close(): Promise<void>;
 }
 
@@ -25,10 +27,14 @@ export async function openChangeFeed(databaseUrl: string): Promise<ChangeFeed> {
   let listener: pg.Client | undefined;
   let batchTimer: NodeJS.Timeout | undefined;
   let retryTimer: NodeJS.Timeout | undefined;
+  let released = false;
   let closed = false;
 
   async function listen() {
-    const client = new pg.Client(clientOptions(databaseUrl));
+    const client = new pg.Client({
+      ...clientOptions(databaseUrl),
+      query_timeout: SERVING_PATIENCE,
+    });
     client.on('error', () => undefined);
     client.on('notification', ({ payload = '' }) => waiters.emit(payload));
     client.once('end', () => {
@@ -79,12 +85,15 @@ export async function openChangeFeed(databaseUrl: string): Promise<ChangeFeed> {
       for (const event of events) waiters.on(event, wake);
       return () => events.forEach(event => waiters.off(event, wake));
     },
-    isClosed: () => closed,
+    releaseWaiters() {
+      released = true;
+      waiters.emit(EVERYONE);
+    },
+    mayWait: () => !released,
     async close() {
       closed = true;
       clearTimeout(batchTimer);
       clearTimeout(retryTimer);
-      waiters.emit(EVERYONE);
       await connecting;
       await sendBatch();
       await listener?.end();

@@ -14,7 +14,8 @@ export async function awaitChange(
 ): Promise<SyncState> {
   const { id, role } = request.session.user;
   let wake = () => {};
-  let isOver = false;
+  // The caller may have hung up while its session was being read.
+  let isOver = reply.raw.destroyed;
   const finish = () => {
     isOver = true;
     wake();
@@ -30,7 +31,7 @@ export async function awaitChange(
       const woken = new Promise<void>(resolve => (wake = resolve));
       const { user } = await readSession(services, request);
       const state = await readSyncState(services, user);
-      if (state.token !== since || isOver || services.feed.isClosed()) return state;
+      if (state.token !== since || isOver || !services.feed.mayWait()) return state;
       await woken;
       if (reply.raw.destroyed) return state;
     }

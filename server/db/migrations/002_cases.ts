@@ -61,7 +61,7 @@ create index cases_last_closed_by_assignee on cases ("assigneeId", "closedAt", s
   where status = 'closed';
 create index cases_search on cases using gin (pairs("searchText")) with (fastupdate = off);
 
--- Closed cases pile up for years, so they are counted as they close. A closed case never changes.
+-- Closed cases pile up for years, so they are counted as they close. None is ever reopened.
 create table closed_counts ("assigneeId" uuid references users, count integer not null);
 create unique index on closed_counts (coalesce("assigneeId"::text, ''));
 
@@ -137,6 +137,7 @@ create table photos (
 );
 
 create table deleted_files ("objectKey" text primary key, "deletedAt" timestamptz not null);
+create index on deleted_files ("deletedAt");
 
 create table notes (
   "caseId" uuid not null references cases,
