@@ -22,6 +22,7 @@ export const caseReplySchema = z.object({ case: caseSchema });
 export const writeReplySchema = z.object({
   case: caseSchema.optional(),
   objectKey: z.string().optional(),
+  replayed: z.literal(true).optional(),
 });
 export type WriteReply = z.infer<typeof writeReplySchema>;
 

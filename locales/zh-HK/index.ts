@@ -1,3 +1,5 @@
+export * from './alerts';
 export * from './dates';
 export * from './errors';
+export * from './failures';
 export * from './problems';

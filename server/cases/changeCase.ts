@@ -57,11 +57,12 @@ export async function applyToCase(work: CaseWork, caseId: string, change: Change
 }
 
 /** A replay succeeds whatever has happened since, but shows the case only to those who may see it. */
-export async function replayOf(work: CaseWork, caseId: string): Promise<{ case?: Case }> {
+export async function replayOf(work: CaseWork, caseId: string) {
   const record = await lockCase(work.trx, caseId);
   // The process that took the original may have died before it told anyone.
   work.audience.add(record?.assigneeId ?? null);
-  return record && mayRead(record, work.writer.actor) ? { case: record } : {};
+  const isVisible = record && mayRead(record, work.writer.actor);
+  return { replayed: true as const, case: isVisible ? record : undefined };
 }
 
 export async function applyOnce(

@@ -1,0 +1,22 @@
+export const alerts = {
+  title: 'Notifications',
+  kinds: {
+    assigned: 'New case',
+    due_soon: 'Due soon',
+    overdue: 'Case overdue',
+    returned: 'Case returned',
+    submitted: 'Ready to review',
+    no_access: 'No access',
+  },
+  summary: '{{total}} new alerts',
+  summaryHint: 'Open Tidemark to see them',
+  markAllRead: 'Mark all read',
+  markRead: 'Mark read',
+  all: 'All',
+  unread: 'Unread',
+  unreadCount: '{{total}} unread',
+  emptyTitle: 'No notifications yet',
+  emptyBody: 'New cases, reviews and due dates will appear here.',
+  allReadTitle: 'You are up to date',
+  allReadBody: 'There is nothing unread.',
+};

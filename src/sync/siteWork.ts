@@ -1,0 +1,147 @@
+import pLimit from 'p-limit';
+import { v4 as newId } from 'uuid';
+import { SECOND, toInstant } from '../../domain/dates';
+import { Refusal } from '../../domain/errors';
+import { problemsByField } from '../../domain/problems';
+import { siteChangeSchema, type SiteChange } from '../../domain/schemas/change';
+import type { Case } from '../../domain/schemas/case';
+import type { PhotoMeta } from '../../domain/schemas/photo';
+import { localFailure } from '../api/failure';
+import type { Picture } from '../device/camera';
+import { FIX_DEADLINE, type LocationResult } from '../device/location';
+import { UNTRIED, type QueueEntry } from '../redux/queue/entry';
+import { located, queued, removed, requeued, retried } from '../redux/queue/slice';
+import type { SyncContext } from './context';
+import { dropEntries } from './delivery';
+import { makesObsolete } from './order';
+import { applyEntry, type WorkingCasesSelector } from './replay';
+import type { Sender } from './sender';
+
+export type NewPhoto = Omit<PhotoMeta, 'updatedAt'> & { picture: Picture };
+
+export type CaseRef = Pick<Case, 'id' | 'caseNo' | 'updatedAt'>;
+
+/** Given the stamp for `updatedAt`, returns the changes to save together. */
+type Compose = (updatedAt: string) => SiteChange[];
+
+/** Every write of a technician's. Each resolves only once it is on disk, online or not. */
+export function createSiteWork(context: SyncContext, sender: Sender, select: WorkingCasesSelector) {
+  const { device, places, store, actor, now } = context;
+  const queue = () => store.getState().queue;
+  const inTurn = pLimit(1);
+
+  function entriesFor(seen: CaseRef, compose: Compose): QueueEntry[] {
+    const record = select(store.getState()).get(seen.id)?.record;
+    // Later than the version being edited, so that a slow clock cannot lose to it.
+    const queuedAt = toInstant(Math.max(now(), Date.parse((record ?? seen).updatedAt) + 1));
+    const entries = compose(queuedAt).map(change => {
+      const { data, error } = siteChangeSchema.safeParse(change);
+      if (error) throw new Refusal('invalid_input', { fields: problemsByField(error) });
+      return { ...UNTRIED, ...data, id: newId(), caseId: seen.id, caseNo: seen.caseNo, queuedAt };
+    });
+    // If the case left or closed under an open editor, the work still queues, to end in "Not sent".
+    if (record && record.status !== 'closed') {
+      entries.reduce((current, entry) => applyEntry(current, entry, actor), record);
+    }
+    return entries;
+  }
+
+  async function enqueue(seen: CaseRef, compose: Compose) {
+    const entries = entriesFor(seen, compose);
+    const ids = entries.map(entry => entry.id);
+    const obsolete = queue().entries.filter(old => entries.some(each => makesObsolete(each, old)));
+    const release = sender.hold(ids);
+    store.dispatch(queued(entries));
+    try {
+      await store.saveQueue();
+    } catch {
+      store.dispatch(removed(ids));
+      release();
+      throw localFailure('not_saved');
+    }
+    await dropEntries(context, obsolete);
+    return { ids, release };
+  }
+
+  async function save(seen: CaseRef, compose: Compose): Promise<void> {
+    (await inTurn(enqueue, seen, compose)).release();
+  }
+
+  function locationFields(result: LocationResult) {
+    if (result.status !== 'recorded') return { locationStatus: result.status };
+    const { status, takenAt, ...position } = result;
+    const fixAgeS = Math.max(0, Math.round((device.clock.now() - takenAt) / SECOND));
+    return { locationStatus: status, ...position, fixAgeS };
+  }
+
+  /** The time is saved at once. The entry, but not the technician, then waits for the position. */
+  async function checkIn(seen: CaseRef, location: LocationResult | Promise<LocationResult>) {
+    const isKnown = 'status' in location;
+    const payload = {
+      id: newId(),
+      arrivedAt: toInstant(now()),
+      ...locationFields(isKnown ? location : { status: 'unavailable' }),
+    };
+    const { ids, release } = await inTurn(enqueue, seen, () => [
+      { op: 'checkIn' as const, payload },
+    ]);
+    if (isKnown) return release();
+
+    void new Promise<LocationResult | undefined>(resolve => {
+      const cancel = device.clock.after(FIX_DEADLINE, () => resolve(undefined));
+      void location.then(resolve).finally(cancel);
+    }).then(result => {
+      if (result)
+        ids.forEach(id => store.dispatch(located({ id, location: locationFields(result) })));
+      void store.flush();
+      release();
+    });
+  }
+
+  async function addPhotos(seen: CaseRef, photos: NewPhoto[]): Promise<void> {
+    const changeFor = ({ picture: { width, height }, ...meta }: NewPhoto, updatedAt: string) => {
+      const file = { objectKey: '', sha256: '', width, height, uploadState: 'pending' } as const;
+      return { op: 'addPhoto', payload: { ...meta, file, updatedAt } } as const;
+    };
+    try {
+      for (const { id, picture } of photos) {
+        await device.files.adopt(picture.uri, places.unsentPhoto(id));
+      }
+      await save(seen, updatedAt => photos.map(photo => changeFor(photo, updatedAt)));
+    } catch (error) {
+      await Promise.allSettled(photos.map(({ id }) => device.files.remove(places.unsentPhoto(id))));
+      throw error instanceof Refusal ? error : localFailure('not_saved');
+    }
+  }
+
+  /** Discarding a photo also discards the edits that were waiting for it. */
+  async function discard(ids: string[]): Promise<void> {
+    const all = [...queue().entries, ...queue().notSent];
+    const chosen = all.filter(entry => ids.includes(entry.id));
+    const photoIds = chosen.flatMap(entry => (entry.op === 'addPhoto' ? entry.payload.id : []));
+    const edits = all.filter(
+      entry => entry.op === 'editPhoto' && photoIds.includes(entry.payload.id),
+    );
+    await dropEntries(context, [...chosen, ...edits]);
+    await store.flush();
+    sender.sendNow();
+  }
+
+  return {
+    save,
+    checkIn,
+    addPhotos,
+    discard,
+    retry(ids = queue().entries.flatMap(entry => (entry.refused ? entry.id : []))): void {
+      store.dispatch(retried(ids));
+      sender.sendNow();
+    },
+    sendAgain(ids: string[]): void {
+      store.dispatch(requeued(ids));
+      void store.flush();
+      sender.sendNow();
+    },
+  };
+}
+
+export type SiteWork = ReturnType<typeof createSiteWork>;

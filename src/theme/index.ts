@@ -1,0 +1,4 @@
+export * from './brand';
+export * from './colors';
+export * from './layout';
+export * from './type';

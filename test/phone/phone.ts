@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import axios from 'axios';
+import { toInstant } from '../../domain/dates';
+import { systemClock } from '../../src/device/clock';
+import { createSignal } from '../../src/device/signal';
+import { runtimeOf } from '../../src/runtime';
+import { memoryFiles, memoryKeychain, memoryStorage, newHardware, recordingPush } from './standIns';
+
+const never = () => new Promise(() => undefined);
+
+/** The app's real runtime, without screens, on stand-ins that misbehave as phones do. */
+export function newPhone(serverUrl, { http = axios.getAdapter('http'), clock = systemClock } = {}) {
+  let process = { isAlive: false };
+
+  function deviceFor(life) {
+    // A dead process touches neither the disk nor the network again.
+    const access = async kind => {
+      if (life.isAlive) await phone.onDiskAccess(kind);
+      if (!life.isAlive) await never();
+    };
+    return {
+      build: { audience: 'everyone', serverUrl, allowsPlainHttp: true, version: 'test' },
+      locale: 'en',
+      clock: { ...clock, after: (delay, run) => clock.after(delay, () => life.isAlive && run()) },
+      http: config => (life.isAlive ? phone.http(config) : never()),
+      storage: memoryStorage(phone.hardware, access),
+      secrets: memoryKeychain(phone.hardware, access),
+      files: memoryFiles(phone.hardware, access),
+      connected: phone.connected,
+      foreground: phone.foreground,
+      location: { locate: never },
+      push: phone.push,
+    };
+  }
+
+  const phone = {
+    hardware: newHardware(),
+    connected: createSignal(true),
+    foreground: createSignal(true),
+    push: recordingPush(),
+    http: config => (phone.connected.get() ? http(config) : Promise.reject(new Error('Offline'))),
+    onDiskAccess: () => undefined,
+
+    get workspace() {
+      return phone.runtime.account.workspace.get();
+    },
+    get queue() {
+      return phone.workspace.store.getState().queue;
+    },
+    /** The case as a screen would show it. */
+    view: id => phone.workspace.selectCases(phone.workspace.store.getState()).get(id)?.record,
+
+    kill() {
+      process.isAlive = false;
+    },
+    async launch() {
+      phone.kill();
+      process = { isAlive: true };
+      phone.device = deviceFor(process);
+      phone.runtime = await runtimeOf(phone.device);
+    },
+    async shutDown() {
+      await phone.runtime.account.close();
+      phone.kill();
+    },
+    signIn: (email, password) => phone.runtime.account.signIn({ serverUrl, email, password }),
+
+    save: (id, op, payload) =>
+      phone.workspace.work.save(phone.view(id), updatedAt => [
+        { op, payload: { ...payload, updatedAt } },
+      ]),
+
+    async takePhoto(caseId, bytes, fields = {}) {
+      const [id, uri] = [randomUUID(), `file:///tmp/${randomUUID()}.jpg`];
+      phone.hardware.temporaryFiles.set(uri, bytes);
+      const picture = { uri, width: 64, height: 48 };
+      const takenAt = toInstant(phone.workspace.now());
+      const photo = { id, picture, source: 'camera', takenAt, annotations: [], ...fields };
+      await phone.workspace.work.addPhotos(phone.view(caseId), [photo]);
+      return photo.id;
+    },
+  };
+  return phone;
+}
