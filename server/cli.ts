@@ -2,37 +2,57 @@ import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { Refusal } from '../domain/errors';
-import { email } from '../domain/schemas/fields';
+import { calendarDate, email } from '../domain/schemas/fields';
 import { newStaffSchema } from '../domain/schemas/user';
-import { readSettings, SetupError } from './config';
+import { readDatabaseUrl, SetupError } from './config';
 import { connect, type Database } from './db/connection';
 import { migrate } from './db/migrate';
 import { describeRefusal } from './http/errorReplies';
 import { parseInput } from './http/validation';
+import { eraseOldCases } from './retention/erase';
 import { runCommand } from './runCommand';
 import { createAccount, findByEmail, resetPassword } from './users/accounts';
 
 const USAGE = `Usage: npm run -s cli -- <command>
 
   create-admin --name NAME --email EMAIL
-  reset-password --email EMAIL`;
+  reset-password --email EMAIL
+  erase --closed-before YYYY-MM-DD [--confirm]`;
 
-type Command = (db: Database, options: unknown) => Promise<string>;
+const OPTIONS = {
+  name: { type: 'string' },
+  email: { type: 'string' },
+  'closed-before': { type: 'string' },
+  confirm: { type: 'boolean' },
+} as const;
+
+const eraseSchema = z.object({
+  'closed-before': calendarDate,
+  confirm: z.boolean().default(false),
+});
+
+/** Yields the lines to print. */
+type Command = (db: Database, options: unknown) => AsyncIterable<string>;
 
 const COMMANDS: Record<string, Command> = {
-  async 'create-admin'(db, options) {
+  async *'create-admin'(db, options) {
     const fields = parseInput(newStaffSchema.omit({ id: true, role: true }), options);
     const staff = { ...fields, id: randomUUID(), role: 'admin' } as const;
     const { temporaryPassword } = await createAccount(db, staff, Date.now());
-    return `Created ${fields.email}. Sign in with this temporary password:\n${temporaryPassword}`;
+    yield `Created ${fields.email}. Sign in with this temporary password:\n${temporaryPassword}`;
   },
 
-  async 'reset-password'(db, options) {
+  async *'reset-password'(db, options) {
     const address = parseInput(z.object({ email }), options).email;
     const user = await findByEmail(db, address);
     if (!user) throw new SetupError(`No account has the e-mail ${address}.`);
     const password = await db.transaction().execute(trx => resetPassword(trx, user.id, Date.now()));
-    return `Reset ${address}. Sign in with this temporary password:\n${password}`;
+    yield `Reset ${address}. Sign in with this temporary password:\n${password}`;
+  },
+
+  erase(db, options) {
+    const { 'closed-before': date, confirm } = parseInput(eraseSchema, options);
+    return eraseOldCases(db, date, confirm);
   },
 };
 
@@ -40,15 +60,15 @@ runCommand(async () => {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
     strict: false,
-    options: { name: { type: 'string' }, email: { type: 'string' } },
+    options: OPTIONS,
   });
   const command = COMMANDS[positionals.join(' ')];
   if (!command) throw new SetupError(USAGE);
 
-  const db = await connect(readSettings(process.env).DATABASE_URL);
+  const db = await connect(readDatabaseUrl(process.env));
   try {
     await migrate(db);
-    console.log(await command(db, values));
+    for await (const line of command(db, values)) console.log(line);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     const { message, fields = {} } = describeRefusal(error, 'en');
