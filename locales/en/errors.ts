@@ -23,10 +23,23 @@ export const errors = {
   change_needed: 'Make a change before submitting again',
   photo_limit: 'A case holds at most 60 photos. Delete one to add another',
   photo_gone: 'That photo is not in this case',
+  too_many_readings:
+    'These cases have more readings than an Excel sheet holds. Filter the list first',
   too_large: 'This is too large for the server to take',
+  sheet_too_large:
+    'The file is over 10 MB, or over 100 MB unpacked. Copy the list into a new file, or split it',
+  too_many_rows: 'The list has more than 20,000 rows. Split it and import each part',
   unsupported_type: 'The server does not take this kind of content',
   bad_photo: 'The photo is not a complete JPEG file',
+  not_utf8: 'This file is not UTF-8 text. Choose Big5 (Hong Kong) or UTF-16, or save it as .xlsx',
+  wrong_encoding: 'This file is not in the chosen encoding. Choose another, or save it as .xlsx',
+  old_workbook:
+    'This is an old .xls workbook, or it has a password. Save it as .xlsx with no password',
+  bad_workbook: 'This file is damaged or is not an Excel workbook. Save it again as .xlsx or CSV',
   key_reused: 'This Idempotency-Key was already used for a different request',
+  empty_file: 'The file is empty',
+  rows_have_errors:
+    'Nothing was imported, because some rows have errors. Correct them or leave them out',
   too_many_requests: 'Too many attempts. Wait a moment and try again',
   server_error: 'Something went wrong on the server. Try again',
   unavailable: 'The server is not available just now. Try again shortly',

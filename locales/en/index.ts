@@ -3,3 +3,4 @@ export * from './dates';
 export * from './errors';
 export * from './failures';
 export * from './problems';
+export * from './sheet';

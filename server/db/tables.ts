@@ -50,6 +50,7 @@ export interface Tables {
   notes: CaseNote;
   history: HistoryEntry & { seq: Generated<number> };
   deleted_files: { objectKey: string; deletedAt: string };
+  imported_rows: { caseId: string; fingerprint: string; importKey: string | null };
   notifications: NotificationRow;
   company: Company & { logo: Buffer | null };
 }

@@ -5,6 +5,7 @@ import { siteWorkRoutes } from '../cases/siteRoutes';
 import { companyRoutes } from '../company/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { photoRoutes } from '../photos/routes';
+import { spreadsheetRoutes } from '../spreadsheets/routes';
 import { syncRoutes } from '../sync/routes';
 import { userRoutes } from '../users/routes';
 import { healthRoutes } from './health';
@@ -20,5 +21,6 @@ export const FEATURES: Routes[] = [
   siteWorkRoutes,
   photoRoutes,
   notificationRoutes,
+  spreadsheetRoutes,
   syncRoutes,
 ];
