@@ -1,3 +1,7 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const settings = require('./phone.config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Otherwise a cached file would carry the last build's server address into this one.
+  cacheVersion: JSON.stringify(settings),
+});

@@ -1,0 +1,3 @@
+<paths>
+    <files-path name="shared" path="saved/shared/" />
+</paths>
