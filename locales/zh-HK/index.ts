@@ -1,4 +1,5 @@
 export * from './alerts';
+export * from './channels';
 export * from './dates';
 export * from './errors';
 export * from './failures';
