@@ -34,3 +34,7 @@ export const weekdayOf = (date: string): number =>
   (new Date(`${date}T00:00:00.000Z`).getUTCDay() + 6) % 7;
 
 export const mondayOf = (date: string): string => addDays(date, -weekdayOf(date));
+
+/** The stamp for an edit: later than the version being edited, so a slow clock cannot lose to it. */
+export const stampAfter = (edited: { updatedAt: string }, now: number): string =>
+  toInstant(Math.max(now, Date.parse(edited.updatedAt) + 1));

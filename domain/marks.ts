@@ -34,6 +34,9 @@ export type MarkShape =
 export const clamp = (value: number, min: number, max: number): number =>
   Math.min(max, Math.max(min, value));
 
+/** Four decimals are finer than a pixel of the largest photo. */
+export const toFraction = (value: number): number => Number(clamp(value, 0, 1).toFixed(4));
+
 export const longEdgeOf = ({ width, height }: Size): number => Math.max(width, height);
 
 /** The largest size with the image's proportions that fits the frame. */

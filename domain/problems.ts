@@ -15,6 +15,8 @@ export const PROBLEM_CODES = [
   'notDate',
   'notEmail',
   'notPhone',
+  'notServer',
+  'mismatch',
   'futureDate',
   'emailTaken',
   'wrongPassword',

@@ -26,7 +26,10 @@ export const isHighMoisture = (reading: Measurement): boolean =>
   reading.readingQualifier !== '<' &&
   (reading.readingValue ?? 0) >= MOISTURE_THRESHOLD;
 
-export const unitOf = ({ readingUnit, readingUnitName }: Measurement): string =>
+export const unitOf = ({
+  readingUnit,
+  readingUnitName,
+}: Omit<Measurement, 'readingValue'>): string =>
   (readingUnit === 'other' ? readingUnitName : readingUnit) ?? '';
 
 /** Such as "28%", ">200 MΩ" or "0.3 mm". */

@@ -18,6 +18,8 @@ export const TEXT: Record<Language, Translation<typeof en>> = { en, 'zh-HK': zhH
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', 'zh-HK': '繁體中文' };
 
+export const LANGUAGE_CHOICES = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
+
 /** The language for a system locale or an `Accept-Language` header. */
 export const languageFor = (locale = ''): Language => (/^(zh|yue)/i.test(locale) ? 'zh-HK' : 'en');
 

@@ -12,6 +12,8 @@ export const problems = {
   notDate: 'Enter a real date',
   notEmail: 'Enter an e-mail address, such as name@company.hk',
   notPhone: 'Enter a phone number, such as 9123 4567',
+  notServer: 'Enter an https address, such as cases.company.hk',
+  mismatch: 'The two passwords differ',
   futureDate: 'The inspection date may not be in the future',
   emailTaken: 'Another account uses this e-mail',
   wrongPassword: 'This is not your current password',

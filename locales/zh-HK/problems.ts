@@ -15,6 +15,8 @@ export const problems: Translation<typeof english> = {
   notDate: '請輸入有效日期',
   notEmail: '請輸入電郵地址，例如 name@company.hk',
   notPhone: '請輸入電話號碼，例如 9123 4567',
+  notServer: '請輸入 https 網址，例如 cases.company.hk',
+  mismatch: '兩次輸入的密碼不同',
   futureDate: '檢查日期不可遲於今天',
   emailTaken: '已有其他帳戶使用此電郵',
   wrongPassword: '現時的密碼不正確',

@@ -40,4 +40,6 @@ export interface Device extends CoreDevice {
   camera: Camera;
   system: SystemActions;
   controls: Controls;
+  /** Keys pressed outside any field or dialog. Absent where there is no keyboard. */
+  onKeyPress?: (handler: (key: string) => void) => () => void;
 }

@@ -20,9 +20,11 @@ export const colors = {
   hairline: '#EEF0F2',
   edge: '#D7DBE0',
   page: '#F5F6F8',
+  pageFoot: '#EDF4EC',
   darkroom: '#0C0E12',
   scrim: 'rgba(0,0,0,0.4)',
   photoScrim: 'rgba(12,14,18,0.72)',
+  wellOnBrand: 'rgba(0,24,48,0.24)',
   onDark: 'rgba(255,255,255,0.16)',
   clear: 'transparent',
 };
@@ -60,7 +62,7 @@ export const gradients = {
     [0.2, '#EFF3F6'],
     [0.34, colors.page],
     [0.7, '#F2F5F4'],
-    [1, '#EDF4EC'],
+    [1, colors.pageFoot],
   ],
   signIn: [
     [0, '#DCE9F5'],
@@ -81,3 +83,5 @@ export const pageGlows = [
   { color: '#D2E0F0', cx: '105%', cy: '30%' },
   { color: '#E8F4E4', cx: '35%', cy: '108%' },
 ];
+
+export const chartColors = { opened: colors.brand, closed: '#5BBF83' };

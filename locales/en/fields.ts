@@ -1,0 +1,17 @@
+export const fields = {
+  siteAddress: 'Site address',
+  description: 'Description',
+  contactName: 'Contact name',
+  contactPhone: 'Contact phone',
+  secondContactName: 'Second contact’s name',
+  secondContactPhone: 'Second contact’s phone',
+  accessNote: 'Access note',
+  reference: 'Reference',
+  urgent: 'Urgency',
+  dueDate: 'Due date',
+  nextVisitAt: 'Next visit',
+  requiredItems: 'Required items',
+  findings: 'Findings',
+  recommendations: 'Recommendations',
+  caption: 'Caption',
+};

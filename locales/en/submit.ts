@@ -1,0 +1,25 @@
+export const submit = {
+  action: 'Submit',
+  short: {
+    check_in: 'Check-in',
+    photo: 'Photo',
+    inspection_date: 'Date',
+    seepage_location: 'Location',
+  },
+  met: '{{name}}: done',
+  unmet: '{{name}}: still needed',
+  missing: {
+    check_in: 'A check-in',
+    photo: 'At least one photo',
+    inspection_date: 'An inspection date',
+    seepage_location: 'A seepage location',
+  },
+  blockedTitle: 'Not ready to submit',
+  blockedBody: 'This case is still missing:',
+  done: 'Visit finished',
+  withOffice: 'Sent to the office for review',
+  waiting: 'Waiting to be sent',
+  waitingFor_one: 'Waiting for {{count}} upload',
+  waitingFor_other: 'Waiting for {{count}} uploads',
+  waitingBody: 'Saved on this phone. It goes to the office by itself.',
+};

@@ -1,0 +1,42 @@
+import type { cases as english } from '../en/cases';
+import type { Translation } from '../translation';
+
+export const cases: Translation<typeof english> = {
+  title: '個案',
+  search: '搜尋編號、地址或聯絡人',
+  status: {
+    draft: '草稿',
+    assigned: '已指派',
+    in_progress: '進行中',
+    submitted: '已提交',
+    returned: '已退回',
+    closed: '已完結',
+  },
+  overdue: '逾期',
+  urgent: '緊急',
+  cancelled: '已取消',
+  assigneeInactive: '負責人已停用',
+  due: '到期',
+  progress: '進度',
+  assignee: '負責人',
+  nobody: '未指派',
+  visitAt: '上門：{{when}}',
+  totals: '{{open}} 宗未完結 · {{overdue}} 宗逾期 · {{urgent}} 宗緊急',
+  overSearchLimit: '1,000+',
+  views: {
+    today: '今天',
+    overdue: '逾期',
+    toReview: '待審核',
+    dueSoon: '即將到期',
+    unassigned: '未指派',
+  },
+  filterByTechnician: '按技術員篩選',
+  allTechnicians: '所有技術員',
+  emptyTechnician: '沒有指派給你的個案',
+  emptyTechnicianBody: '公司指派新個案後，會即時在這裏顯示。',
+  emptyAdmin: '未有個案，按 + 建立',
+  emptyAdminBody: '你亦可匯入現有的 Excel 清單。',
+  noMatches: '沒有相符的個案',
+  noMatchesBody: '請減少關鍵字，或清除篩選。',
+  clearFilters: '清除篩選',
+};

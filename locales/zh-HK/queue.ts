@@ -1,0 +1,42 @@
+import type { queue as english } from '../en/queue';
+import type { Translation } from '../translation';
+
+export const queue: Translation<typeof english> = {
+  title: '上載',
+  offline: '離線中，顯示已儲存的資料',
+  sending: '正在上載你的工作',
+  stuck: '{{total}} 項未能傳送，按此查看原因',
+  waitingCount: '{{total}} 項等候中',
+  failedCount: '{{total}} 項失敗',
+  tags: {
+    waiting: '等候上載',
+    sending: '上載中',
+    failed: '失敗',
+  },
+  empty: '沒有等候上載的項目。',
+  keptHere: '已儲存在手機，有網絡時會自動上載。',
+  upToDate: '所有資料已是最新',
+  retryAll: '重試上載',
+  unreadable_one: '此版本未能讀取 {{count}} 項已儲存的記錄，資料仍然保留',
+  unreadable_other: '此版本未能讀取 {{count}} 項已儲存的記錄，資料仍然保留',
+  notSent: '未傳送',
+  notSentBody: '伺服器沒有這些工作。它們會保留在手機直至你捨棄，你亦可分享給公司。',
+  lostInRestore: '伺服器已由備份還原，備份內沒有這些工作',
+  sendAgain: '再次傳送',
+  share: '分享',
+  discardTitle_one: '捨棄 {{caseNo}} 的 {{count}} 項未傳送記錄？',
+  discardTitle_other: '捨棄 {{caseNo}} 的 {{count}} 項未傳送記錄？',
+  discardBody: '這是唯一的副本，捨棄後無法復原。',
+  ops: {
+    checkIn: '簽到',
+    saveItem: '項目',
+    deleteItem: '刪除項目',
+    addPhoto: '相片',
+    editPhoto: '修改相片',
+    deletePhoto: '刪除相片',
+    addNote: '備註',
+    saveFindings: '檢查結果',
+    signOff: '簽名',
+    submit: '提交個案',
+  },
+};

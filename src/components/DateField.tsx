@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../locales/dateText';
+import { useDevice } from '../hooks/contexts';
+import { Field, IconButton, type FieldProps } from './ui';
+
+export interface DateFieldProps extends FieldProps {
+  mode?: 'date' | 'time';
+  value: string;
+  maxDate?: string;
+  onChange: (value: string) => void;
+}
+
+export function DateField({ mode = 'date', value, maxDate, onChange, ...field }: DateFieldProps) {
+  const { t, i18n } = useTranslation();
+  const { DateControl } = useDevice().controls;
+  const text = mode === 'date' && value ? formatDate(t, value) : value;
+  return (
+    <Field {...field}>
+      <DateControl
+        {...{ mode, value, maxDate, onChange }}
+        label={field.label}
+        language={i18n.language}
+        text={text || t(`common.choose.${mode}`)}
+      />
+      {value && !field.required ? (
+        <IconButton
+          icon="x"
+          variant="plain"
+          label={t('common.clear')}
+          onPress={() => onChange('')}
+        />
+      ) : null}
+    </Field>
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, space } from '../../theme';
+import { Gradient } from './Gradient';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+
+const SIZE = 60;
+
+/** Room to leave under a list, so that its last row can scroll clear of the button. */
+export const ADD_BUTTON_CLEARANCE = SIZE + 2 * space.lg;
+
+export const AddButton = ({ label, onPress }: { label: string; onPress: () => void }) => (
+  <Tappable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <View style={styles.face}>
+      <Gradient name="brightBlue" />
+      <Icon name="plus" size={30} color={colors.white} />
+    </View>
+  </Tappable>
+);
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    borderRadius: radii.card,
+    boxShadow: shadows.brand,
+  },
+  face: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,80 @@
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, shadows, space, TOUCH } from '../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+
+interface ToastMessage {
+  text: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+const ToastContext = createContext<(message: ToastMessage) => void>(() => undefined);
+
+export const useToast = () => use(ToastContext);
+
+export function ToastHost({ children }: { children: ReactNode }) {
+  const [message, setMessage] = useState<ToastMessage>();
+  const top = useSafeAreaInsets().top + space.sm;
+
+  useEffect(() => {
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(
+      () => setMessage(undefined),
+      message.action || message.isError ? 6000 : 3000,
+    );
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  function act() {
+    setMessage(undefined);
+    message?.action?.onPress();
+  }
+
+  return (
+    <ToastContext value={setMessage}>
+      {children}
+      <View role="status" style={[styles.host, { top }]}>
+        {message ? (
+          <Row style={styles.toast}>
+            <Row style={styles.words}>
+              <Icon
+                name={message.isError ? 'circleAlert' : 'circleCheck'}
+                color={message.isError ? colors.danger : colors.success}
+              />
+              <AppText>{message.text}</AppText>
+            </Row>
+            {message.action ? (
+              <Button variant="link" label={message.action.label} onPress={act} />
+            ) : null}
+          </Row>
+        ) : null}
+      </View>
+    </ToastContext>
+  );
+}
+
+// Only the action takes touches, so the header under a toast still works.
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    minHeight: TOUCH,
+    paddingHorizontal: space.lg,
+    borderRadius: radii.button,
+    backgroundColor: colors.white,
+    boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
+  },
+  words: { flexShrink: 1, paddingVertical: space.sm, pointerEvents: 'none' },
+});

@@ -1,0 +1,100 @@
+import { useDeferredValue, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { isOffered } from '../../../domain/access';
+import type { SubmitRequirement } from '../../../domain/requirements';
+import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { Sheet } from '../../components/Sheet';
+import { Column, Page, PageHeader, PageScroll } from '../../components/ui';
+import { useUser } from '../../hooks/contexts';
+import { useToday } from '../../hooks/useToday';
+import { useGoTo } from '../../navigation/routes';
+import type { WorkingCase } from '../../sync/replay';
+import { space } from '../../theme';
+import { ItemsPart } from '../items/components/ItemsPart';
+import { CaptureSheet } from '../photos/components/CaptureSheet';
+import { PhotosPart } from '../photos/components/PhotosPart';
+import { useCapture } from '../photos/useCapture';
+import { FindingsPart } from '../report/components/FindingsPart';
+import { ReportButton } from '../report/components/ReportButton';
+import { SignOffPart } from '../report/components/SignOffPart';
+import { AdminFooter } from './components/AdminFooter';
+import { CaseHead } from './components/CaseHead';
+import { CheckInForm } from './components/CheckInForm';
+import { CheckInsPart } from './components/CheckInsPart';
+import { HistoryPart } from './components/HistoryPart';
+import { NotesPart } from './components/NotesPart';
+import { ProgressCard } from './components/ProgressCard';
+import { StatusFooter } from './components/StatusFooter';
+import { TechnicianFooter } from './components/TechnicianFooter';
+
+interface Props extends WorkingCase {
+  onBack?: () => void;
+  onReviewed: () => void;
+}
+
+export function CaseView({ record, pending, onBack, onReviewed }: Props) {
+  const { t } = useTranslation();
+  const goTo = useGoTo();
+  const user = useUser();
+  const today = useToday();
+  const capture = useCapture(record);
+  const [isCheckingIn, setIsCheckingIn] = useState(false);
+  const scroll = useRef<ScrollView>(null);
+  const heightAbovePhotos = useRef(0);
+  // The first paint holds only what fits on a phone's screen.
+  const showsAllParts = useDeferredValue(true, false);
+  const canEdit = isOffered(record, 'saveItem', user);
+  const canManage = isOffered(record, 'edit', user);
+  const part = { record, pending, today, canEdit };
+
+  function fix(requirement: SubmitRequirement) {
+    if (requirement === 'check_in') setIsCheckingIn(true);
+    else if (requirement === 'photo') capture.offer();
+    else goTo.screen('Item', { caseId: record.id, kind: requirement });
+  }
+
+  function finishCheckIn() {
+    setIsCheckingIn(false);
+    scroll.current?.scrollTo({ y: heightAbovePhotos.current + space.md });
+  }
+
+  return (
+    <Page>
+      <PageHeader title={t('caseDetail.title')} onBack={onBack}>
+        <ReportButton record={record} pending={pending} />
+      </PageHeader>
+      <PageScroll ref={scroll}>
+        <Column
+          gap="md"
+          onLayout={event => (heightAbovePhotos.current = event.nativeEvent.layout.height)}
+        >
+          <ConnectionBanner onlyOffline />
+          <CaseHead record={record} today={today} />
+          <ProgressCard record={record} />
+          <CheckInsPart {...part} onCheckIn={() => fix('check_in')} />
+        </Column>
+        {showsAllParts ? (
+          <>
+            <PhotosPart {...part} capture={capture} />
+            <ItemsPart {...part} />
+            <FindingsPart {...part} />
+            <SignOffPart {...part} />
+            <NotesPart {...part} />
+            <HistoryPart {...part} />
+          </>
+        ) : null}
+      </PageScroll>
+      {canEdit ? <TechnicianFooter record={record} onFix={fix} /> : null}
+      {canManage ? <AdminFooter record={record} onReviewed={onReviewed} /> : null}
+      {canEdit || canManage ? null : <StatusFooter record={record} pending={pending} />}
+
+      <CaptureSheet capture={capture} />
+      {isCheckingIn ? (
+        <Sheet title={t('checkIn.action')} onClose={() => setIsCheckingIn(false)}>
+          <CheckInForm record={record} onDone={finishCheckIn} />
+        </Sheet>
+      ) : null}
+    </Page>
+  );
+}

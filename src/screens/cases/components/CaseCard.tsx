@@ -1,0 +1,77 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { hongKongDate } from '../../../../domain/dates';
+import { isPending } from '../../../../domain/due';
+import type { CaseSummary } from '../../../../domain/schemas/case';
+import { formatDay, formatDayAndTime } from '../../../../locales/dateText';
+import { AppText, Fact, Hairline, Icon, Pill, Row, TappableCard } from '../../../components/ui';
+import { useIsAdmin, useUserState, useWorkspace } from '../../../hooks/contexts';
+import { colors } from '../../../theme';
+import { CaseBadges } from './CaseBadges';
+
+interface Props {
+  row: CaseSummary;
+  today: string;
+  isOpen: boolean;
+  /** Undefined unless cases are being selected. */
+  isTicked?: boolean;
+  onPress: (row: CaseSummary) => void;
+}
+
+export const CaseCard = memo(function CaseCard({ row, today, isOpen, isTicked, onPress }: Props) {
+  const { t } = useTranslation();
+  const { selectCases } = useWorkspace();
+  const isAdmin = useIsAdmin();
+  const waiting = useUserState(state => selectCases(state).get(row.id)?.pending.length ?? 0);
+  const { nextVisitAt } = row;
+  const hasVisitAhead =
+    nextVisitAt !== null && isPending(row) && hongKongDate(nextVisitAt) >= today;
+
+  return (
+    <TappableCard
+      role={isTicked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isTicked}
+      onPress={() => onPress(row)}
+      style={(isTicked ?? isOpen) && styles.chosen}
+    >
+      <Row wrap spread>
+        <Row>
+          {isTicked === undefined ? null : <Icon name={isTicked ? 'squareCheck' : 'square'} />}
+          <AppText variant="strong">{row.caseNo}</AppText>
+        </Row>
+        <Row wrap gap="xs">
+          <CaseBadges record={row} today={today} />
+          {waiting > 0 ? (
+            <Pill
+              tone="amber"
+              icon="cloudUpload"
+              label={t('queue.waitingCount', { total: waiting })}
+            />
+          ) : null}
+        </Row>
+      </Row>
+      <AppText>{row.siteAddress}</AppText>
+      {hasVisitAhead ? (
+        <Row gap="xs">
+          <Icon name="calendarClock" size={16} />
+          <AppText variant="meta" color="brand">
+            {t('cases.visitAt', { when: formatDayAndTime(t, nextVisitAt, today) })}
+          </AppText>
+        </Row>
+      ) : null}
+      <Hairline />
+      <Row wrap top gap="md">
+        <Fact label={t('cases.due')} value={formatDay(t, row.dueDate, today)} />
+        <Fact label={t('cases.progress')} value={`${row.progress}%`} />
+        {isAdmin ? (
+          <Fact label={t('cases.assignee')} value={row.assigneeName ?? t('cases.nobody')} />
+        ) : null}
+      </Row>
+    </TappableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  chosen: { borderColor: colors.brand, backgroundColor: colors.unread },
+});
