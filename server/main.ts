@@ -1,9 +1,11 @@
+import { join } from 'node:path';
 import { readSettings } from './config';
 import { runCommand } from './runCommand';
 import { startServer } from './startServer';
 
 runCommand(async () => {
-  const { url, app, stop } = await startServer(readSettings(process.env));
+  const officeDir = join(import.meta.dirname, '..', 'office');
+  const { url, app, stop } = await startServer(readSettings(process.env), { officeDir });
   for (const signal of ['SIGTERM', 'SIGINT']) {
     // Not `once`: under npm the signal can arrive twice, and the second would cut requests short.
     process.on(signal, () => {

@@ -5,6 +5,7 @@ import { connect, SERVING_PATIENCE } from './db/connection';
 import { migrate } from './db/migrate';
 import { buildApp } from './http/app';
 import { listen } from './http/listen';
+import { officeSite } from './office/site';
 import { openBucketStore } from './photos/bucketStore';
 import { openDirectoryStore } from './photos/directoryStore';
 import type { Services } from './services';
@@ -21,6 +22,8 @@ export interface RunningServer {
 interface Options {
   now?: () => number;
   logLevel?: string;
+  /** The folder of the browser build, to serve at `/office/`. */
+  officeDir?: string;
 }
 
 const openPhotoStore = (settings: Settings) =>
@@ -30,7 +33,7 @@ const openPhotoStore = (settings: Settings) =>
 
 export async function startServer(
   settings: Settings,
-  { now = Date.now, logLevel = settings.LOG_LEVEL }: Options = {},
+  { now = Date.now, logLevel = settings.LOG_LEVEL, officeDir }: Options = {},
 ): Promise<RunningServer> {
   const photoStore = await openPhotoStore(settings);
   // A migration may take longer than any request is allowed.
@@ -44,6 +47,7 @@ export async function startServer(
 
   try {
     const app = await buildApp(services, settings, logLevel);
+    if (officeDir) await app.register(officeSite, { root: officeDir });
     const { url, drain } = await listen(app, settings);
     const stopChores = startChores(services, settings, app.log);
     const stop = async () => {

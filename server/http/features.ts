@@ -4,6 +4,7 @@ import { caseReadRoutes } from '../cases/readRoutes';
 import { siteWorkRoutes } from '../cases/siteRoutes';
 import { companyRoutes } from '../company/routes';
 import { notificationRoutes } from '../notifications/routes';
+import { officeRoutes } from '../office/routes';
 import { photoRoutes } from '../photos/routes';
 import { spreadsheetRoutes } from '../spreadsheets/routes';
 import { syncRoutes } from '../sync/routes';
@@ -21,6 +22,7 @@ export const FEATURES: Routes[] = [
   siteWorkRoutes,
   photoRoutes,
   notificationRoutes,
+  officeRoutes,
   spreadsheetRoutes,
   syncRoutes,
 ];

@@ -59,6 +59,7 @@ create index cases_by_assignee on cases ("assigneeId", status, (not urgent), "du
 create index cases_last_closed on cases ("closedAt", serial) where status = 'closed';
 create index cases_last_closed_by_assignee on cases ("assigneeId", "closedAt", serial)
   where status = 'closed';
+create index cases_by_creation on cases ("createdAt");
 create index cases_search on cases using gin (pairs("searchText")) with (fastupdate = off);
 
 -- Closed cases pile up for years, so they are counted as they close. None is ever reopened.
