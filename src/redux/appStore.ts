@@ -15,7 +15,7 @@ export async function openAppStore(disk: Disk) {
     middleware: () => new Tuple(),
     devTools: false,
   });
-  return { ...store, ...(await startPersisting(store)) };
+  return { ...store, ...(await startPersisting(store, [session, preferences])) };
 }
 
 export type AppStore = Awaited<ReturnType<typeof openAppStore>>;

@@ -43,15 +43,17 @@ export function createDisk(store: KeyValueStore): Disk {
 
   async function write(entries: Record<string, string>) {
     const stored: Record<string, string> = {};
+    const counts = new Map<string, number>();
     for (const [key, text] of Object.entries(entries)) {
       const [first = '', ...tails] = split(text);
       stored[key] = `${tails.length}|${first}`;
       // Tails that a longer value left behind are emptied in the same transaction.
       const keys = tailKeys(key, Math.max(tails.length, tailCounts.get(key) ?? 0));
       keys.forEach((each, index) => (stored[each] = tails[index] ?? ''));
-      tailCounts.set(key, tails.length);
+      counts.set(key, tails.length);
     }
     await store.setMany(stored);
+    counts.forEach((count, key) => tailCounts.set(key, count));
   }
 
   const keysMatching = async (prefixes: string[]) =>

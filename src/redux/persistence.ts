@@ -10,7 +10,7 @@ const LAZY_WRITE_DELAY_MS = 500;
 
 export interface SavedSlice<State> {
   reducer: Reducer<State>;
-  /** Rejects if the latest write failed, which redux-persist itself never reports. */
+  /** Rejects unless the latest state is on disk. redux-persist neither reports nor retries that. */
   written(): Promise<void>;
 }
 
@@ -26,6 +26,22 @@ export async function loadSlice<State>(
 ): Promise<SavedSlice<State>> {
   const [text = null] = await disk.read([key]);
   let lastWrite = Promise.resolve();
+  let unwritten: string | undefined;
+
+  function write(value: string) {
+    const attempt = disk.write({ [key]: value });
+    lastWrite = attempt;
+    unwritten = undefined;
+    return attempt.catch(() => {
+      if (lastWrite === attempt) unwritten = value;
+    });
+  }
+
+  function written() {
+    if (unwritten !== undefined) void write(unwritten);
+    return lastWrite;
+  }
+
   const config = {
     key,
     keyPrefix: '',
@@ -34,10 +50,7 @@ export async function loadSlice<State>(
     throttle: LAZY_WRITE_DELAY_MS,
     storage: {
       getItem: async () => text,
-      setItem(_key: string, value: string) {
-        lastWrite = disk.write({ [key]: value });
-        return lastWrite.catch(() => undefined);
-      },
+      setItem: (_key: string, value: string) => write(value),
       removeItem: () => disk.removeUnder([key]),
     },
   };
@@ -49,23 +62,24 @@ export async function loadSlice<State>(
     _persist: { version: STORED_FORMAT, rehydrated: true },
   };
   const persisted = persistReducer({ ...config, getStoredState: async () => revived }, reducer);
-  return { reducer: persisted as unknown as Reducer<State>, written: () => lastWrite };
+  return { reducer: persisted as unknown as Reducer<State>, written };
 }
 
 export interface Persistence {
-  /** Starts writing what has changed, now. */
+  /** Writes what is not yet on disk, now. It never rejects. */
   flush(): Promise<unknown>;
-  stop(): Promise<void>;
 }
 
-export function startPersisting(store: Store): Promise<Persistence> {
+export function startPersisting(
+  store: Store,
+  slices: Pick<SavedSlice<unknown>, 'written'>[],
+): Promise<Persistence> {
   return new Promise(resolve => {
     const persistor = persistStore(store, null, () =>
       resolve({
-        flush: persistor.flush,
-        async stop() {
-          persistor.pause();
-          await persistor.flush();
+        flush() {
+          void persistor.flush();
+          return Promise.allSettled(slices.map(slice => slice.written()));
         },
       }),
     );

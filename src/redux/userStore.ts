@@ -22,7 +22,7 @@ export async function openUserStore(disk: Disk, keys: { queue: string; link: str
     middleware: () => new Tuple(),
     devTools: false,
   });
-  const persistence = await startPersisting(store);
+  const persistence = await startPersisting(store, [queue, link]);
 
   /** Resolves once the queue, as it stands, is on disk. */
   function saveQueue() {

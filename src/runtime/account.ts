@@ -34,6 +34,9 @@ export function createAccount(device: CoreDevice, disk: Disk, store: AppStore, t
   const wipeTokens = () =>
     Promise.allSettled([device.secrets.remove('refresh'), device.secrets.remove('access')]);
 
+  const tokensFor = (serverUrl: string, user: User) =>
+    tokensOf(device.secrets, placesFor(serverUrl, user.id).owner);
+
   async function closeWorkspace() {
     const closing = workspace.get();
     workspace.set(null);
@@ -44,13 +47,17 @@ export function createAccount(device: CoreDevice, disk: Disk, store: AppStore, t
     store.dispatch(signedOut(reason));
     await Promise.all([closeWorkspace(), store.flush()]);
     await Promise.all([wipeTokens(), wipeSavedData()]);
+    // On a full disk, only the wipe has made room for this.
+    await store.flush();
   }
 
   async function adoptUser(current: Workspace, user: User) {
-    store.dispatch(userChanged(user));
-    await store.flush();
-    if (user.role === current.actor.role) return current.start();
-    // What was saved under one role may not be readable under the other.
+    if (user.role === current.actor.role) {
+      store.dispatch(userChanged(user));
+      await store.flush();
+      return current.start();
+    }
+    // What was saved under one role goes before the other is stored, which may not read it.
     await closeWorkspace();
     await wipeSavedData();
     await enter(store.getState().session.serverUrl, user).catch(() => endSession(null));
@@ -85,14 +92,20 @@ export function createAccount(device: CoreDevice, disk: Disk, store: AppStore, t
     workspace,
 
     /**
-     * Picks up the stored session without touching the network. The stored session is also the
-     * install marker: without one, tokens are left over from an earlier install and are cleared.
+     * Picks up the stored session without touching the network. It takes both halves: tokens alone
+     * are left over from an earlier install, and a session alone from a sign-out on a full disk.
      */
     resume: () =>
       inTurn(async () => {
-        const { serverUrl, user } = store.getState().session;
-        if (user) await enter(serverUrl, user);
-        else await Promise.all([wipeTokens(), wipeSavedData()]);
+        const { serverUrl, user, endedBecause } = store.getState().session;
+        if (!user) return endSession(endedBecause);
+        const isSignedOut = await tokensFor(serverUrl, user)
+          .get('refresh')
+          .then(
+            token => token === null,
+            () => false,
+          );
+        await (isSignedOut ? endSession(null) : enter(serverUrl, user));
       }),
 
     signIn: ({ serverUrl, ...credentials }: Credentials) =>
@@ -101,7 +114,7 @@ export function createAccount(device: CoreDevice, disk: Disk, store: AppStore, t
         const { user, accessToken, refreshToken } = await postSignIn(link, credentials);
         if (workspace.get()) await endSession(null);
         try {
-          const tokens = tokensOf(device.secrets, placesFor(serverUrl, user.id).owner);
+          const tokens = tokensFor(serverUrl, user);
           await tokens.set('refresh', refreshToken);
           await tokens.set('access', accessToken);
           await enter(serverUrl, user);

@@ -11,7 +11,7 @@ async function openRuntime(device: CoreDevice) {
   const language = store.getState().preferences.language ?? languageFor(device.locale);
   const translations = createTranslations(language);
   const account = createAccount(device, disk, store, translations);
-  await account.resume().catch((error: unknown) => store.stop().then(() => Promise.reject(error)));
+  await account.resume();
 
   return {
     store,

@@ -1,9 +1,8 @@
 import type { i18n } from 'i18next';
-import type { SyncState } from '../../domain/schemas/sync';
 import type { User } from '../../domain/schemas/user';
 import { tokensOf } from '../api/auth/tokens';
 import { createHttpClient } from '../api/httpClient';
-import { openQueryCache, STALE_ON } from '../api/queryCache';
+import { openQueryCache } from '../api/queryCache';
 import type { CoreDevice } from '../device';
 import { reachabilityChanged } from '../redux/activity/slice';
 import type { Disk } from '../redux/disk';
@@ -11,13 +10,17 @@ import { openUserStore } from '../redux/userStore';
 import { createAlertRelay } from '../sync/alertRelay';
 import { createCaseDownload } from '../sync/caseDownload';
 import { createCaseShelf } from '../sync/caseShelf';
+import { createCatchUp } from '../sync/catchUp';
 import { createDelivery } from '../sync/delivery';
 import { createPhotoCache } from '../sync/photoCache';
 import { placesFor } from '../sync/places';
 import { createPoller } from '../sync/poller';
+import { removeStrayPhotos } from '../sync/removal';
 import { createWorkingCasesSelector } from '../sync/replay';
 import { createSender } from '../sync/sender';
 import { createSiteWork } from '../sync/siteWork';
+import { createLifecycle } from './lifecycle';
+import { openWriteGate } from './writeGate';
 
 interface Options {
   device: CoreDevice;
@@ -31,7 +34,8 @@ interface Options {
 
 /** Everything that belongs to one user of one server, built at sign-in and torn down whole. */
 export async function openWorkspace(options: Options) {
-  const { device, disk, translations, serverUrl, user, onUser, onSessionEnd } = options;
+  const { translations, serverUrl, user, onUser, onSessionEnd } = options;
+  const { device, disk, shut } = openWriteGate(options.device, options.disk);
   const places = placesFor(serverUrl, user.id);
   const store = await openUserStore(disk, places.keys);
   const queries = await openQueryCache(disk, places.keys.queries, device.clock);
@@ -48,50 +52,30 @@ export async function openWorkspace(options: Options) {
   const selectCases = createWorkingCasesSelector(user);
   const photos = createPhotoCache(context);
   const shelf = createCaseShelf(context, photos);
-  const sender = createSender(context, createDelivery(context, shelf, photos), shelf);
+  const sender = createSender(context, createDelivery(context, shelf, photos));
+  const work = createSiteWork(context, sender, selectCases);
   const download = createCaseDownload(context, shelf, photos);
   const alerts = createAlertRelay(context, selectCases, translations.t);
-  const poller = createPoller(context, applyState);
-  await shelf.load().catch((error: unknown) => store.stop().then(() => Promise.reject(error)));
+  const catchUp = createCatchUp(queries.client, download, alerts);
+  const poller = createPoller(context, {
+    onRecovery: sender.sendNow,
+    async onState(state) {
+      onUser(state.user);
+      // A new role gets a new workspace.
+      if (state.user.role === user.role) await catchUp.apply(state);
+    },
+  });
+  const lifecycle = createLifecycle(context, sender, poller, saveEverything);
 
-  let applied: SyncState | undefined;
-  let subscriptions: (() => void)[] = [];
-
-  async function applyState(state: SyncState) {
-    onUser(state.user);
-    const refetch = (key: string, isStale: boolean) =>
-      queries.client.invalidateQueries({
-        queryKey: [key],
-        predicate: query => isStale || query.state.status === 'error',
-      });
-    const hasNewAlerts = state.alertsToken !== applied?.alertsToken;
-    await Promise.all([
-      refetch(STALE_ON.change, state.token !== applied?.token),
-      refetch(STALE_ON.alert, hasNewAlerts || state.cases.length !== applied?.cases.length),
-      download.reconcile(state),
-    ]);
-    if (hasNewAlerts && state.unread > 0) await alerts.relay();
-    if (subscriptions.length === 0) return;
-    applied = state;
-    void alerts.register();
-    void download.keepThumbnails();
-    await alerts.scheduleReminders();
-  }
-
-  function resume() {
-    onReachability(true);
-    sender.sendNow();
-    poller.restart();
-  }
-
-  function onForegroundChange() {
-    if (device.foreground.get()) return resume();
-    // The system may end the app at any moment from here on.
-    poller.stop();
+  /** For when the system may end the app at any moment. */
+  function saveEverything() {
     queries.save();
-    void store.flush();
-    void alerts.scheduleReminders();
+    return Promise.all([shelf.flush(), store.flush(), alerts.scheduleReminders()]);
   }
+
+  await Promise.all([shelf.load(), removeStrayPhotos(context).catch(() => undefined)]).catch(
+    (error: unknown) => shut().then(() => Promise.reject(error)),
+  );
 
   return {
     ...context,
@@ -100,37 +84,29 @@ export async function openWorkspace(options: Options) {
     photos,
     shelf,
     download,
-    work: createSiteWork(context, sender, selectCases),
-
-    start(): void {
-      if (subscriptions.length > 0) return;
-      subscriptions = [
-        device.connected.subscribe(resume),
-        device.foreground.subscribe(onForegroundChange),
-      ];
-      sender.start();
-      resume();
-    },
+    work,
+    start: lifecycle.start,
 
     /** Sends what is waiting and fetches what has changed, now. */
     refresh(): Promise<void> {
-      applied = undefined;
+      catchUp.reset();
       sender.sendNow();
       return poller.syncNow();
     },
 
-    /** Resolves when no upload or thumbnail is on its way. */
-    idle: async (): Promise<void> =>
-      void (await Promise.all([sender.idle(), download.keepThumbnails()])),
+    /** Resolves when no upload or thumbnail is on its way, and what they changed is on disk. */
+    async idle(): Promise<void> {
+      await Promise.all([sender.idle(), download.keepThumbnails()]);
+      await saveEverything();
+    },
 
     async close(): Promise<void> {
-      for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
-      const stopped = sender.stop();
-      poller.stop();
+      const stopped = lifecycle.stop();
       http.close();
       queries.close();
-      await Promise.all([stopped, shelf.settled(), alerts.settled()]);
-      await store.stop();
+      await Promise.all([stopped, work.settled()]);
+      await Promise.all([shelf.flush(), store.flush()]);
+      await shut();
     },
   };
 }

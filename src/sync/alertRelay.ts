@@ -99,6 +99,7 @@ export function createAlertRelay(context: SyncContext, select: WorkingCasesSelec
     lastPlan = plan;
     const scheduledAlerts = Object.fromEntries(reminders.map(({ id, at }) => [id, at]));
     store.dispatch(linkUpdated({ shownAlerts: remember(shown), scheduledAlerts }));
+    await store.flush();
   }
 
   // The in-app list is the record, so a notification that the system refuses stops nothing.
@@ -118,7 +119,7 @@ export function createAlertRelay(context: SyncContext, select: WorkingCasesSelec
       permission ??= device.push.register().catch(() => null);
       await putPushToken(http, await permission).catch(() => (isRegistered = false));
     },
-
-    settled: () => inTurn(() => undefined),
   };
 }
+
+export type AlertRelay = ReturnType<typeof createAlertRelay>;

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { CASES_PER_DOWNLOAD, type SyncState } from '../../domain/schemas/sync';
+import { asFailure } from '../api/failure';
 import { downloadCases } from '../api/sync/requests';
 import { linkUpdated } from '../redux/link/slice';
 import type { CaseShelf } from './caseShelf';
@@ -12,7 +13,8 @@ const OPENED_CASES_KEPT = 30;
 /** Brings the held cases in line with what the server says this user should hold. */
 export function createCaseDownload(context: SyncContext, shelf: CaseShelf, photos: PhotoCache) {
   const { store, http, actor } = context;
-  const onScreen: string[] = [];
+  /** Each with the token of the state in which it was last fetched. */
+  const onScreen = new Set<{ id: string; token?: string }>();
   // One download at a time, so that an older answer never lands after a newer one.
   const inTurn = pLimit(1);
   let thumbnailRun: Promise<void> | undefined;
@@ -29,12 +31,13 @@ export function createCaseDownload(context: SyncContext, shelf: CaseShelf, photo
     }
   }
 
-  async function reconcile({ epoch, cases: listed, closedCount }: SyncState) {
+  async function reconcile({ token, epoch, cases: listed, closedCount }: SyncState) {
     const { cases: held, link } = store.getState();
     const afterRestore = link.epoch !== null && link.epoch !== epoch;
     const listedIds = new Set(listed.map(each => each.id));
+    const watches = [...onScreen];
     const unlisted = Object.values(held).filter(
-      ({ id }) => !listedIds.has(id) && !onScreen.includes(id),
+      ({ id }) => !listedIds.has(id) && !watches.some(watch => watch.id === id),
     );
     const isAdmin = actor.role === 'admin';
     const surplus = isAdmin
@@ -45,12 +48,14 @@ export function createCaseDownload(context: SyncContext, shelf: CaseShelf, photo
     const changed = listed.filter(({ id, rev }) => afterRestore || held[id]?.rev !== rev);
 
     await shelf.forget(surplus.map(record => record.id));
-    const wanted = [
-      ...onScreen.filter(id => !listedIds.has(id)),
-      ...[...doubtful, ...changed].map(each => each.id),
-    ];
-    await download([...new Set(wanted)], afterRestore);
-    store.dispatch(linkUpdated({ epoch, closedCount }));
+    const behind = watches.filter(watch => watch.token !== token && !listedIds.has(watch.id));
+    const wanted = new Set([...behind, ...doubtful, ...changed].map(each => each.id));
+    await download([...wanted], afterRestore);
+    for (const watch of behind) watch.token = token;
+    await photos.removeUnused();
+    // While the disk holds a copy from before a restore, its revision must not be trusted.
+    const isBehind = !(await shelf.flush()) && afterRestore;
+    store.dispatch(linkUpdated({ epoch: isBehind ? link.epoch : epoch, closedCount }));
   }
 
   async function fetchThumbnails() {
@@ -58,9 +63,13 @@ export function createCaseDownload(context: SyncContext, shelf: CaseShelf, photo
       seen = store.getState().cases;
       for (const record of Object.values(seen)) {
         if (record.status === 'closed' || !store.getState().activity.isOnline) continue;
-        await Promise.allSettled(
-          record.photos.map(photo => photos.ensure(photo.objectKey, 'thumb')),
+        const failures = await Promise.all(
+          record.photos.map(photo =>
+            photos.ensure(photo.objectKey, 'thumb').then(() => null, asFailure),
+          ),
         );
+        // With nowhere to keep them, more downloads would only spend the user's data.
+        if (failures.some(failure => failure?.code === 'not_saved')) return;
       }
     }
   }
@@ -81,8 +90,11 @@ export function createCaseDownload(context: SyncContext, shelf: CaseShelf, photo
 
     /** Keeps a case held and current until the returned function is called. */
     watch(id: string) {
-      onScreen.push(id);
-      return () => void onScreen.splice(onScreen.indexOf(id), 1);
+      const watch = { id };
+      onScreen.add(watch);
+      return () => void onScreen.delete(watch);
     },
   };
 }
+
+export type CaseDownload = ReturnType<typeof createCaseDownload>;

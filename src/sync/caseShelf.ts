@@ -5,6 +5,7 @@ import { setAside } from '../redux/queue/slice';
 import type { SyncContext } from './context';
 import { workMissingFrom } from './lostWork';
 import type { PhotoCache } from './photoCache';
+import { photoIdsOf } from './removal';
 
 function readCase(text: string | null) {
   try {
@@ -21,14 +22,33 @@ export function createCaseShelf(context: SyncContext, photos: PhotoCache) {
   const keyOf = (id: string) => places.keys.cases + id;
   const heldCopy = (id: string) => store.getState().cases[id];
   const inTurn = pLimit(1);
+  /** Cases whose copy on disk is behind the store's. */
+  const unsaved = new Set<string>();
+
+  /** On a full disk the copies serve from memory, and are written at the next chance. */
+  async function flush() {
+    const gone = [...unsaved].filter(id => !heldCopy(id));
+    const copies = [...unsaved]
+      .filter(heldCopy)
+      .map(id => [keyOf(id), JSON.stringify(heldCopy(id))]);
+    try {
+      if (gone.length > 0) await disk.removeUnder(gone.map(keyOf));
+      if (copies.length > 0) await disk.write(Object.fromEntries(copies));
+    } catch {
+      return false;
+    }
+    unsaved.clear();
+    return true;
+  }
 
   /** Rejects unless the work is safely under "Not sent", so the copy that holds it stays. */
   async function rescue(id: string, fresh: Case | undefined) {
     const held = heldCopy(id);
-    const lost = held && actor.role === 'technician' ? workMissingFrom(fresh, held, actor.id) : [];
+    if (!held || actor.role !== 'technician') return;
+    const lost = workMissingFrom(fresh, held, store.getState().queue.entries, actor);
     if (lost.length === 0) return;
-    for (const photo of held?.photos ?? []) {
-      const isLost = lost.some(entry => entry.op === 'addPhoto' && entry.payload.id === photo.id);
+    for (const photo of held.photos) {
+      const isLost = photoIdsOf(lost).includes(photo.id);
       const path = isLost && (await photos.heldPath(photo.objectKey, 'full'));
       if (path) await device.files.copy(path, places.unsentPhoto(photo.id));
     }
@@ -44,9 +64,8 @@ export function createCaseShelf(context: SyncContext, photos: PhotoCache) {
     if (accepted.length === 0) return;
     for (const fresh of accepted) await rescue(fresh.id, fresh);
     store.dispatch(casesReceived(accepted));
-    const entries = accepted.map(fresh => [keyOf(fresh.id), JSON.stringify(fresh)]);
-    // On a full disk the copy serves from memory, and uploads go on freeing space.
-    await disk.write(Object.fromEntries(entries)).catch(() => undefined);
+    for (const { id } of accepted) unsaved.add(id);
+    await flush();
   }
 
   async function forget(ids: string[], afterRestore: boolean) {
@@ -54,20 +73,24 @@ export function createCaseShelf(context: SyncContext, photos: PhotoCache) {
     if (held.length === 0) return;
     if (afterRestore) for (const id of held) await rescue(id, undefined);
     store.dispatch(casesForgotten(held));
-    await disk.removeUnder(held.map(keyOf));
+    for (const id of held) unsaved.add(id);
+    await flush();
   }
 
   return {
     async load(): Promise<void> {
-      const texts = await disk.read(await disk.keysUnder(places.keys.cases));
-      store.dispatch(casesReceived(texts.flatMap(readCase)));
+      const keys = await disk.keysUnder(places.keys.cases);
+      store.dispatch(casesReceived((await disk.read(keys)).flatMap(readCase)));
+      const ids = keys.map(key => key.slice(places.keys.cases.length));
+      for (const id of ids) if (!heldCopy(id)) unsaved.add(id);
     },
     /** A lower revision never replaces a higher one, unless that copy is named as outdated. */
     receive: (cases: Case[], outdated: readonly Case[] = []) => inTurn(receive, cases, outdated),
     /** For the reply to a write, which must not bring back a case that has left meanwhile. */
     update: (fresh: Case) => inTurn(() => receive(heldCopy(fresh.id) ? [fresh] : [], [])),
     forget: (ids: string[], afterRestore = false) => inTurn(forget, ids, afterRestore),
-    settled: () => inTurn(() => undefined),
+    /** Resolves with whether the disk now holds what the store does. */
+    flush: () => inTurn(flush),
   };
 }
 

@@ -1,33 +1,18 @@
 import { writeReplySchema, type WriteReply } from '../../domain/schemas/replies';
 import { changeCall } from '../api/cases/requests';
-import type { Call } from '../api/exchange';
 import { localFailure } from '../api/failure';
+import { downloadCases } from '../api/sync/requests';
 import { sendingProgressed } from '../redux/activity/slice';
 import type { QueueEntry } from '../redux/queue/entry';
-import { removed } from '../redux/queue/slice';
 import type { CaseShelf } from './caseShelf';
 import type { SyncContext } from './context';
 import type { PhotoCache } from './photoCache';
+import { dropEntries } from './removal';
 
 // Anyone's `{}` would pass the plain schema, and an entry leaves only on our own server's word.
 const verdictSchema = writeReplySchema.refine(reply => reply.case ?? reply.replayed);
 
-/** Takes entries out of the queue. Their photos go only once the shorter queue is on disk. */
-export async function dropEntries(
-  { store, device, places }: SyncContext,
-  entries: QueueEntry[],
-): Promise<void> {
-  if (entries.length === 0) return;
-  store.dispatch(removed(entries.map(entry => entry.id)));
-  const photoIds = entries.flatMap(entry => (entry.op === 'addPhoto' ? entry.payload.id : []));
-  if (photoIds.length === 0) return;
-  await store
-    .saveQueue()
-    .then(() => Promise.all(photoIds.map(id => device.files.remove(places.unsentPhoto(id)))))
-    .catch(() => undefined);
-}
-
-export type Deliver = (entry: QueueEntry) => Promise<void>;
+export type Deliver = (entry: QueueEntry, signal: AbortSignal) => Promise<void>;
 
 /** Sends one entry and, once the server has it, stores the reply and removes the entry. */
 export function createDelivery(
@@ -37,31 +22,35 @@ export function createDelivery(
 ): Deliver {
   const { device, places, store, http } = context;
 
-  async function callFor(entry: QueueEntry): Promise<Call> {
-    const call = changeCall(entry.caseId, entry.op, entry.payload, entry.id);
-    if (entry.op !== 'addPhoto') return call;
+  /** An entry can outlive its uploaded photo if the disk was too full for the shorter queue. */
+  async function findUploaded(caseId: string, photoId: string): Promise<WriteReply> {
+    const [record] = (await downloadCases(http, [caseId])).cases;
+    const known = record ? [...record.photos, ...record.tombstones] : [];
+    if (!known.some(({ id }) => id === photoId)) throw localFailure('file_missing');
+    return { case: record };
+  }
+
+  async function send(entry: QueueEntry, signal: AbortSignal) {
+    const call = { ...changeCall(entry.caseId, entry.op, entry.payload, entry.id), signal };
+    if (entry.op !== 'addPhoto') return http.request(call, verdictSchema);
 
     const path = places.unsentPhoto(entry.payload.id);
     // To the phone's networking a missing file looks like a lost connection.
-    if (!(await device.files.sizeOf(path))) throw localFailure('file_missing');
+    if (!(await device.files.sizeOf(path))) return findUploaded(entry.caseId, entry.payload.id);
     const data = new FormData();
     data.append('meta', JSON.stringify({ ...entry.payload, file: undefined }));
     await device.files.appendTo(data, 'file', { path, name: 'photo.jpg', type: 'image/jpeg' });
     const onUploadProgress = (fraction: number) =>
       store.dispatch(sendingProgressed({ id: entry.id, fraction }));
-    return { ...call, data, onUploadProgress };
+    return http.request({ ...call, data, onUploadProgress }, verdictSchema);
   }
 
-  async function keep(entry: QueueEntry, reply: WriteReply) {
-    if (!reply.case) return;
-    if (entry.op === 'addPhoto' && reply.objectKey) {
+  return async (entry, signal) => {
+    const reply = await send(entry, signal);
+    if (reply.case) await shelf.update(reply.case);
+    if (reply.case && reply.objectKey && entry.op === 'addPhoto') {
       await photos.keepUploaded(entry.payload.id, reply.objectKey).catch(() => undefined);
     }
-    await shelf.update(reply.case);
-  }
-
-  return async entry => {
-    await keep(entry, await http.request(await callFor(entry), verdictSchema));
     await dropEntries(context, [entry]);
   };
 }

@@ -1,7 +1,10 @@
 import type { Case } from '../../domain/schemas/case';
 import type { SiteChange } from '../../domain/schemas/change';
 import type { HistoryAction, HistoryEntry } from '../../domain/schemas/history';
+import type { Actor } from '../../domain/schemas/user';
+import { digestOfRecord } from '../../domain/signOff';
 import { entrySchema, LOST_IN_RESTORE, UNTRIED, type QueueEntry } from '../redux/queue/entry';
+import { replay } from './replay';
 
 const OP_OF_ACTION: Partial<Record<HistoryAction, SiteChange['op']>> = {
   checked_in: 'checkIn',
@@ -28,12 +31,7 @@ function payloadFor(op: SiteChange['op'], { detail, at }: HistoryEntry, held: Ca
     checkIn: find(held.checkIns),
     saveItem: find(held.items),
     deleteItem: { id, updatedAt: at },
-    // The link follows in its own edit, once the item is back.
-    addPhoto: photo && {
-      ...photo,
-      itemId: null,
-      file: { ...photo, objectKey: '', uploadState: 'pending' },
-    },
+    addPhoto: photo && { ...photo, file: { ...photo, objectKey: '', uploadState: 'pending' } },
     editPhoto: photo,
     deletePhoto: { id, updatedAt: at },
     addNote: { ...find(held.notes), updatedAt: find(held.notes)?.createdAt },
@@ -46,22 +44,75 @@ function payloadFor(op: SiteChange['op'], { detail, at }: HistoryEntry, held: Ca
   }[op];
 }
 
-/** The user's own work that the phone's copy holds and the server's lacks, as after a restore. */
-export function workMissingFrom(fresh: Case | undefined, held: Case, userId: string): QueueEntry[] {
+function entryFor(line: HistoryEntry, held: Case) {
+  const op = OP_OF_ACTION[line.action];
+  return entrySchema.safeParse({
+    ...UNTRIED,
+    id: line.id,
+    caseId: held.id,
+    caseNo: held.caseNo,
+    queuedAt: line.at,
+    errorCode: LOST_IN_RESTORE,
+    op,
+    payload: op && payloadFor(op, line, held),
+  }).data;
+}
+
+/** The server refuses a link to an item that it lacks. A link made later follows in its own edit. */
+function withoutBrokenLink(entry: QueueEntry, { items }: Case) {
+  const { payload } = entry;
+  if (!('itemId' in payload) || items.some(item => item.id === payload.itemId)) return entry;
+  return entrySchema.parse({ ...entry, payload: { ...payload, itemId: null } });
+}
+
+const withoutSiteWork = (record: Case): Case => ({
+  ...record,
+  status: 'assigned',
+  findings: '',
+  recommendations: '',
+  signOff: null,
+  editedAt: {},
+  tombstones: [],
+  checkIns: [],
+  items: [],
+  photos: [],
+  notes: [],
+});
+
+/** What a case holds, whenever and in whatever order it arrived. */
+const contentsOf = (record: Case) =>
+  [
+    digestOfRecord(record),
+    record.checkIns.length,
+    record.notes.length,
+    record.signOff?.id,
+    record.status === 'submitted',
+  ].join();
+
+/**
+ * The user's own work that the phone's copy holds and the server's lacks, as after a restore.
+ * Work that has arrived again since, or is still in the queue, is not missing.
+ */
+export function workMissingFrom(
+  fresh: Case | undefined,
+  held: Case,
+  queue: QueueEntry[],
+  actor: Actor,
+): QueueEntry[] {
   const known = new Set(fresh?.history.map(line => line.id));
-  return held.history.flatMap(line => {
-    const op = OP_OF_ACTION[line.action];
-    if (!op || known.has(line.id) || line.actorId !== userId) return [];
-    const entry = {
-      ...UNTRIED,
-      id: line.id,
-      caseId: held.id,
-      caseNo: held.caseNo,
-      queuedAt: line.at,
-      errorCode: LOST_IN_RESTORE,
-      op,
-      payload: payloadFor(op, line, held),
-    };
-    return entrySchema.safeParse(entry).data ?? [];
+  const lines = held.history.filter(line => line.actorId === actor.id && !known.has(line.id));
+  // What the firm has erased on purpose must not live on under "Not sent".
+  if (lines.length === 0 || fresh?.history.some(line => line.action === 'erased')) return [];
+
+  const start = fresh ?? withoutSiteWork(held);
+  const status = start.status === 'closed' ? 'submitted' : start.status;
+  const waiting = queue.filter(entry => entry.caseId === held.id);
+  let expected = replay({ ...start, status }, waiting, actor);
+  return lines.flatMap(line => {
+    const rebuilt = entryFor(line, held);
+    if (!rebuilt) return [];
+    const [before, entry] = [expected, withoutBrokenLink(rebuilt, expected)];
+    expected = replay(before, [entry], actor);
+    return contentsOf(expected) === contentsOf(before) ? [] : entry;
   });
 }

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { by } from '../../domain/order';
 import type { Photo } from '../../domain/schemas/photo';
+import { localFailure } from '../api/failure';
 import { getPhoto } from '../api/photos/requests';
 import type { StoredFile } from '../device/files';
 import type { SyncContext } from './context';
@@ -13,7 +14,7 @@ export type PhotoSize = 'thumb' | 'full';
 const nameOf = (objectKey: string, size: PhotoSize) => `${size}-${encodeURIComponent(objectKey)}`;
 
 /** Downloaded photos, in a size-capped folder. Unsent photos live elsewhere and are never evicted. */
-export function createPhotoCache({ device, places, http }: SyncContext) {
+export function createPhotoCache({ device, places, store, http }: SyncContext) {
   const { files, clock } = device;
   const pathOf = (name: string) => `${places.photoFolder}/${name}`;
   const downloads = new Map<string, Promise<void>>();
@@ -24,7 +25,10 @@ export function createPhotoCache({ device, places, http }: SyncContext) {
   function index() {
     listing ??= files.list(places.photoFolder).then(
       found => new Map(found.map(file => [file.name, file])),
-      () => new Map(),
+      () => {
+        listing = undefined;
+        return new Map();
+      },
     );
     return listing;
   }
@@ -54,7 +58,9 @@ export function createPhotoCache({ device, places, http }: SyncContext) {
     if (!(await index()).has(name) && !downloads.has(name)) {
       const download = lanes[size](async () => {
         const bytes = await getPhoto(http, objectKey, size);
-        await files.write(pathOf(name), bytes);
+        await files
+          .write(pathOf(name), bytes)
+          .catch(() => Promise.reject(localFailure('not_saved')));
         await record(name, bytes.length);
       });
       downloads.set(
@@ -74,6 +80,20 @@ export function createPhotoCache({ device, places, http }: SyncContext) {
   return {
     ensure,
     heldPath,
+
+    /** Removes the photos that were deleted, or whose case has left. */
+    async removeUnused(): Promise<void> {
+      const held = await index();
+      const unused = new Set(held.keys());
+      for (const { objectKey } of Object.values(store.getState().cases).flatMap(
+        each => each.photos,
+      )) {
+        unused.delete(nameOf(objectKey, 'thumb'));
+        unused.delete(nameOf(objectKey, 'full'));
+      }
+      const remove = (name: string) => files.remove(pathOf(name)).then(() => held.delete(name));
+      await Promise.allSettled([...unused].map(remove));
+    },
 
     /** Without a connection, the other size of the same photo will do. */
     async uriOf(photo: Pick<Photo, 'id' | 'objectKey'>, size: PhotoSize): Promise<string> {

@@ -7,6 +7,7 @@ export const SAVED_FOLDER = 'saved';
 /** Where one user of one server keeps things on this device. A stored format. */
 export function placesFor(serverUrl: string, userId: string) {
   const owner = idFromName(`${serverUrl}/users/${userId}`, idFromName.URL);
+  const unsentFolder = `unsent/${owner}`;
   return {
     owner,
     keys: {
@@ -15,7 +16,8 @@ export function placesFor(serverUrl: string, userId: string) {
       queries: `${SAVED_KEYS}${owner}:queries`,
       cases: `${SAVED_KEYS}${owner}:case:`,
     },
-    unsentPhoto: (photoId: string) => `unsent/${owner}/${photoId}.jpg`,
+    unsentFolder,
+    unsentPhoto: (photoId: string) => `${unsentFolder}/${photoId}.jpg`,
     photoFolder: `${SAVED_FOLDER}/${owner}/photos`,
     /** For files on their way to the share sheet or to the server. */
     transitFolder: `${SAVED_FOLDER}/${owner}/transit`,

@@ -8,22 +8,31 @@ import type { SyncContext } from './context';
 // Lets a burst of changes arrive as one.
 const REST_BETWEEN_POLLS = SECOND / 4;
 
+interface PollObserver {
+  onState(state: SyncState): Promise<void>;
+  /** The server has answered a poll after failing to. */
+  onRecovery(): void;
+}
+
 /** Keeps one long poll open while the app is in front and has a network. */
-export function createPoller(
-  { device, store, http }: SyncContext,
-  apply: (state: SyncState) => Promise<void>,
-) {
+export function createPoller({ device, store, http }: SyncContext, observer: PollObserver) {
   let current: AbortController | undefined;
+  let wasFailing = false;
 
   async function poll(since?: string, signal?: AbortSignal) {
     const sentAt = device.clock.now();
-    const state = await getSyncState(http, since, signal);
+    const state = await getSyncState(http, since, signal).catch((error: unknown) => {
+      if (!signal?.aborted) wasFailing = true;
+      throw error;
+    });
+    if (wasFailing) observer.onRecovery();
+    wasFailing = false;
     // The server read its clock between sending and now. Move only as far as that proves.
     const serverTime = Date.parse(state.serverTime);
     const { clockOffset: known } = store.getState().link;
     const clockOffset = clamp(known, serverTime - device.clock.now(), serverTime - sentAt);
     store.dispatch(linkUpdated({ clockOffset, unread: state.unread }));
-    await apply(state);
+    await observer.onState(state);
     return state.token;
   }
 
@@ -55,3 +64,5 @@ export function createPoller(
     },
   };
 }
+
+export type Poller = ReturnType<typeof createPoller>;

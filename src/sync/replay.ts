@@ -16,7 +16,7 @@ export interface WorkingCase {
 export const applyEntry = (record: Case, entry: QueueEntry, actor: Actor): Case =>
   applyChange(record, entry, { actor, now: entry.queuedAt, newId: () => entry.id }).case;
 
-function replay(record: Case, entries: QueueEntry[], actor: Actor) {
+export function replay(record: Case, entries: QueueEntry[], actor: Actor): Case {
   return entries.reduce((current, entry) => {
     // Refused input stays in sight, tagged as failed. A refused Submit must not look submitted.
     if (entry.refused && entry.op === 'submit') return current;

@@ -3,19 +3,28 @@ import { asFailure, type Failure } from '../api/failure';
 import { sendingEnded, sendingProgressed } from '../redux/activity/slice';
 import { retryDelayAfter, type QueueEntry } from '../redux/queue/entry';
 import { attemptFailed, setAside } from '../redux/queue/slice';
-import type { CaseShelf } from './caseShelf';
 import type { SyncContext } from './context';
 import type { Deliver } from './delivery';
-import { unblockedEntries } from './order';
+import { unblockedEntries, withDependents } from './order';
+import { dropObsolete } from './removal';
 
 // Two uploads keep the link busy while one waits for its reply. Small writes have their own lane.
 const LANE_WIDTH = { upload: 2, write: 2 };
 
 const laneOf = (entry: QueueEntry) => (entry.op === 'addPhoto' ? 'upload' : 'write');
 
+interface Flight {
+  entry: QueueEntry;
+  landing: Promise<void>;
+  controller: AbortController;
+  /** It set out before a reconnection or a Retry, so its failure says nothing about the present. */
+  isOutdated: boolean;
+}
+
 /** Decides when each queue entry is sent, and what a failure means for it. */
-export function createSender({ device, store }: SyncContext, deliver: Deliver, shelf: CaseShelf) {
-  const flights = new Map<string, { entry: QueueEntry; landing: Promise<void> }>();
+export function createSender(context: SyncContext, deliver: Deliver) {
+  const { device, store } = context;
+  const flights = new Map<string, Flight>();
   const backoffs = new Map<string, () => void>();
   const held = new Set<string>();
   const entries = () => store.getState().queue.entries;
@@ -26,42 +35,46 @@ export function createSender({ device, store }: SyncContext, deliver: Deliver, s
     backoffs.clear();
   }
 
-  async function giveUpCase({ id, caseId }: QueueEntry, { code, message }: Failure) {
-    // An entry that was tried before may have arrived, so it gets a verdict of its own.
-    const isUntried = (each: QueueEntry) => each.attempts === 0 && !flights.has(each.id);
-    const doomed = entries().filter(
-      each =>
-        each.caseId === caseId &&
-        !held.has(each.id) &&
-        (each.id === id || each.refused || isUntried(each)),
+  /** The case's other entries may have arrived unanswered, so each gets a verdict of its own. */
+  async function giveUp({ id, caseId }: QueueEntry, { code, message }: Failure) {
+    const doomed = withDependents(
+      entries().filter(each => each.caseId === caseId && !held.has(each.id)),
+      each => each.id === id || each.refused,
     );
     store.dispatch(
       setAside(doomed.map(each => ({ ...each, errorCode: code, lastError: message }))),
     );
     endBackoffs();
     await store.flush();
-    if (code === 'case_reassigned') await shelf.forget([caseId]).catch(() => undefined);
   }
 
-  async function handleFailure(entry: QueueEntry, failure: Failure) {
-    // The session is ending. The entry waits, untouched, for the user's next sign-in.
-    if (failure instanceof AccessFailure) isRunning = false;
-    if (!isRunning) return;
-    if (failure.code === 'case_reassigned' || failure.code === 'case_closed') {
-      return giveUpCase(entry, failure);
-    }
-    if (failure.isTemporary && !device.connected.get()) return;
-
-    const { id, attempts } = entry;
+  function countAttempt({ id }: QueueEntry, failure: Failure) {
     const lastError = Object.values(failure.fields)[0] ?? failure.message;
     const refused = !failure.isTemporary;
     store.dispatch(attemptFailed({ id, refused, errorCode: failure.code, lastError }));
-    if (refused) return;
-    const cancel = device.clock.after(retryDelayAfter(attempts + 1), () => {
-      backoffs.delete(id);
+  }
+
+  function backOff(entry: QueueEntry, failure: Failure) {
+    if (!isRunning || !device.connected.get() || flights.get(entry.id)?.isOutdated) return;
+    countAttempt(entry, failure);
+    const cancel = device.clock.after(retryDelayAfter(entry.attempts + 1), () => {
+      backoffs.delete(entry.id);
       pump();
     });
-    backoffs.set(id, cancel);
+    backoffs.set(entry.id, cancel);
+  }
+
+  async function handleFailure(entry: QueueEntry, failure: Failure) {
+    if (failure.isTemporary) return backOff(entry, failure);
+    if (['case_reassigned', 'case_closed'].includes(failure.code)) return giveUp(entry, failure);
+    if (failure instanceof AccessFailure) {
+      isRunning = false;
+      // The entry waits for the next sign-in, unless it would end that session too.
+      if (failure.code !== 'wrong_role') return;
+    }
+    countAttempt(entry, failure);
+    const saved = entries().filter(each => each.caseId === entry.caseId && !held.has(each.id));
+    await dropObsolete(context, saved);
   }
 
   function hasRoomFor(entry: QueueEntry) {
@@ -74,18 +87,23 @@ export function createSender({ device, store }: SyncContext, deliver: Deliver, s
   }
 
   function launch(entry: QueueEntry) {
-    const landing = deliver(entry)
+    const controller = new AbortController();
+    const landing = deliver(entry, controller.signal)
       .catch((error: unknown) => handleFailure(entry, asFailure(error)))
       .finally(() => {
         flights.delete(entry.id);
         store.dispatch(sendingEnded(entry.id));
         pump();
       });
-    flights.set(entry.id, { entry, landing });
+    flights.set(entry.id, { entry, landing, controller, isOutdated: false });
     store.dispatch(sendingProgressed({ id: entry.id, fraction: 0 }));
   }
 
   function pump() {
+    // A photo that was deleted or discarded must not go on uploading.
+    for (const [id, { controller }] of flights) {
+      if (!entries().some(entry => entry.id === id)) controller.abort();
+    }
     if (!isRunning || !device.connected.get()) return;
     for (const entry of unblockedEntries(entries())) {
       const isWaiting = entry.refused || held.has(entry.id) || backoffs.has(entry.id);
@@ -100,12 +118,15 @@ export function createSender({ device, store }: SyncContext, deliver: Deliver, s
   return {
     /** Resolves when nothing is in flight. Entries may still be waiting for their next attempt. */
     idle,
+    /** Acts on a change to the queue. */
+    pump,
     start() {
       isRunning = true;
       pump();
     },
     /** Ends every wait between attempts. */
     sendNow() {
+      for (const flight of flights.values()) flight.isOutdated = true;
       endBackoffs();
       pump();
     },

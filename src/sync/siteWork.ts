@@ -1,10 +1,12 @@
 import pLimit from 'p-limit';
 import { v4 as newId } from 'uuid';
+import { z } from 'zod';
 import { SECOND, toInstant } from '../../domain/dates';
 import { Refusal } from '../../domain/errors';
 import { problemsByField } from '../../domain/problems';
 import { siteChangeSchema, type SiteChange } from '../../domain/schemas/change';
 import type { Case } from '../../domain/schemas/case';
+import { checkInInputSchema } from '../../domain/schemas/checkIn';
 import type { PhotoMeta } from '../../domain/schemas/photo';
 import { localFailure } from '../api/failure';
 import type { Picture } from '../device/camera';
@@ -12,8 +14,7 @@ import { FIX_DEADLINE, type LocationResult } from '../device/location';
 import { UNTRIED, type QueueEntry } from '../redux/queue/entry';
 import { located, queued, removed, requeued, retried } from '../redux/queue/slice';
 import type { SyncContext } from './context';
-import { dropEntries } from './delivery';
-import { makesObsolete } from './order';
+import { discardEntries, dropObsolete, photoIdsOf, releasePhotos } from './removal';
 import { applyEntry, type WorkingCasesSelector } from './replay';
 import type { Sender } from './sender';
 
@@ -24,17 +25,30 @@ export type CaseRef = Pick<Case, 'id' | 'caseNo' | 'updatedAt'>;
 /** Given the stamp for `updatedAt`, returns the changes to save together. */
 type Compose = (updatedAt: string) => SiteChange[];
 
+const fixSchema = z.object(checkInInputSchema.shape).partial();
+
 /** Every write of a technician's. Each resolves only once it is on disk, online or not. */
 export function createSiteWork(context: SyncContext, sender: Sender, select: WorkingCasesSelector) {
   const { device, places, store, actor, now } = context;
   const queue = () => store.getState().queue;
   const inTurn = pLimit(1);
 
+  /** Later than the version being edited, so that a slow clock cannot lose to it. */
+  function nextMoment(seen: CaseRef) {
+    const earlier = [
+      (store.getState().cases[seen.id] ?? seen).updatedAt,
+      ...queue().entries.flatMap(entry => (entry.caseId === seen.id ? entry.queuedAt : [])),
+    ];
+    return Math.max(now(), ...earlier.map(stamp => Date.parse(stamp) + 1));
+  }
+
   function entriesFor(seen: CaseRef, compose: Compose): QueueEntry[] {
     const record = select(store.getState()).get(seen.id)?.record;
-    // Later than the version being edited, so that a slow clock cannot lose to it.
-    const queuedAt = toInstant(Math.max(now(), Date.parse((record ?? seen).updatedAt) + 1));
-    const entries = compose(queuedAt).map(change => {
+    const moment = nextMoment(seen);
+    const entries = compose(toInstant(moment)).map(({ op, payload }, index) => {
+      // A millisecond apart, so that changes saved together take effect in their order.
+      const queuedAt = toInstant(moment + index);
+      const change = { op, payload: { ...payload, updatedAt: queuedAt } };
       const { data, error } = siteChangeSchema.safeParse(change);
       if (error) throw new Refusal('invalid_input', { fields: problemsByField(error) });
       return { ...UNTRIED, ...data, id: newId(), caseId: seen.id, caseNo: seen.caseNo, queuedAt };
@@ -49,17 +63,17 @@ export function createSiteWork(context: SyncContext, sender: Sender, select: Wor
   async function enqueue(seen: CaseRef, compose: Compose) {
     const entries = entriesFor(seen, compose);
     const ids = entries.map(entry => entry.id);
-    const obsolete = queue().entries.filter(old => entries.some(each => makesObsolete(each, old)));
     const release = sender.hold(ids);
     store.dispatch(queued(entries));
     try {
       await store.saveQueue();
     } catch {
       store.dispatch(removed(ids));
+      await store.flush();
       release();
       throw localFailure('not_saved');
     }
-    await dropEntries(context, obsolete);
+    await dropObsolete(context, entries);
     return { ids, release };
   }
 
@@ -71,7 +85,9 @@ export function createSiteWork(context: SyncContext, sender: Sender, select: Wor
     if (result.status !== 'recorded') return { locationStatus: result.status };
     const { status, takenAt, ...position } = result;
     const fixAgeS = Math.max(0, Math.round((device.clock.now() - takenAt) / SECOND));
-    return { locationStatus: status, ...position, fixAgeS };
+    const fix = { locationStatus: status, ...position, fixAgeS };
+    // A receiver's nonsense must not get the whole check-in refused.
+    return fixSchema.safeParse(fix).success ? fix : { locationStatus: 'unavailable' as const };
   }
 
   /** The time is saved at once. The entry, but not the technician, then waits for the position. */
@@ -98,7 +114,9 @@ export function createSiteWork(context: SyncContext, sender: Sender, select: Wor
     });
   }
 
-  async function addPhotos(seen: CaseRef, photos: NewPhoto[]): Promise<void> {
+  async function addPhotos(seen: CaseRef, chosen: NewPhoto[]) {
+    const waiting = photoIdsOf(queue().entries);
+    const photos = chosen.filter(photo => !waiting.includes(photo.id));
     const changeFor = ({ picture: { width, height }, ...meta }: NewPhoto, updatedAt: string) => {
       const file = { objectKey: '', sha256: '', width, height, uploadState: 'pending' } as const;
       return { op: 'addPhoto', payload: { ...meta, file, updatedAt } } as const;
@@ -107,40 +125,39 @@ export function createSiteWork(context: SyncContext, sender: Sender, select: Wor
       for (const { id, picture } of photos) {
         await device.files.adopt(picture.uri, places.unsentPhoto(id));
       }
-      await save(seen, updatedAt => photos.map(photo => changeFor(photo, updatedAt)));
+      const compose: Compose = updatedAt => photos.map(photo => changeFor(photo, updatedAt));
+      (await enqueue(seen, compose)).release();
     } catch (error) {
-      await Promise.allSettled(photos.map(({ id }) => device.files.remove(places.unsentPhoto(id))));
+      const ids = photos.map(photo => photo.id);
+      await releasePhotos(context, ids);
       throw error instanceof Refusal ? error : localFailure('not_saved');
     }
-  }
-
-  /** Discarding a photo also discards the edits that were waiting for it. */
-  async function discard(ids: string[]): Promise<void> {
-    const all = [...queue().entries, ...queue().notSent];
-    const chosen = all.filter(entry => ids.includes(entry.id));
-    const photoIds = chosen.flatMap(entry => (entry.op === 'addPhoto' ? entry.payload.id : []));
-    const edits = all.filter(
-      entry => entry.op === 'editPhoto' && photoIds.includes(entry.payload.id),
-    );
-    await dropEntries(context, [...chosen, ...edits]);
-    await store.flush();
-    sender.sendNow();
   }
 
   return {
     save,
     checkIn,
-    addPhotos,
-    discard,
+    addPhotos: (seen: CaseRef, photos: NewPhoto[]) => inTurn(addPhotos, seen, photos),
+    async discard(ids: string[]): Promise<void> {
+      const discarding = discardEntries(context, ids);
+      sender.pump();
+      await discarding;
+    },
     retry(ids = queue().entries.flatMap(entry => (entry.refused ? entry.id : []))): void {
       store.dispatch(retried(ids));
       sender.sendNow();
     },
     sendAgain(ids: string[]): void {
+      const cases = queue().notSent.flatMap(each => (ids.includes(each.id) ? each.caseId : []));
+      // What was refused for want of this work can now follow it.
+      const beside = queue().entries.filter(entry => cases.includes(entry.caseId));
+      store.dispatch(retried(beside.map(entry => entry.id)));
       store.dispatch(requeued(ids));
       void store.flush();
       sender.sendNow();
     },
+    /** Resolves once every save that has begun has ended. */
+    settled: () => inTurn(() => undefined),
   };
 }
 

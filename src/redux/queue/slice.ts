@@ -68,19 +68,39 @@ export const queueSlice = createSlice({
       const [gone, kept] = partition(state.notSent, payload);
       if (gone.length > 0) state.notSent = kept;
     },
+    replaced(state, { payload }: PayloadAction<{ older: QueueEntry; newer: QueueEntry }>) {
+      const others = partition(state.entries, [payload.newer.id])[1];
+      state.entries = others.map(each => (each.id === payload.older.id ? payload.newer : each));
+    },
+    unlinked(state, { payload: itemIds }: Ids) {
+      for (const { payload } of [...state.entries, ...state.notSent]) {
+        if ('itemId' in payload && itemIds.includes(payload.itemId ?? '')) delete payload.itemId;
+      }
+    },
     setAside(state, { payload }: PayloadAction<QueueEntry[]>) {
       const ids = payload.map(entry => entry.id);
       state.entries = partition(state.entries, ids)[1];
       state.notSent = [...partition(state.notSent, ids)[1], ...payload].sort(inQueueOrder);
     },
     requeued(state, { payload }: Ids) {
-      const [again, kept] = partition(state.notSent, payload);
+      const [chosen, kept] = partition(state.notSent, payload);
+      const again = chosen.map(entry => ({ ...entry, ...UNTRIED }));
       state.notSent = kept;
-      // In front, because they are older than anything queued for their case since.
-      state.entries.unshift(...again.map(entry => ({ ...entry, ...UNTRIED })));
+      // In front, because they are older than anything queued since. Submit waits for it all.
+      state.entries.unshift(...again.filter(entry => entry.op !== 'submit'));
+      state.entries.push(...again.filter(entry => entry.op === 'submit'));
     },
   },
 });
 
-export const { queued, located, attemptFailed, retried, removed, setAside, requeued } =
-  queueSlice.actions;
+export const {
+  queued,
+  located,
+  attemptFailed,
+  retried,
+  removed,
+  replaced,
+  unlinked,
+  setAside,
+  requeued,
+} = queueSlice.actions;
