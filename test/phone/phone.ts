@@ -4,9 +4,8 @@ import { toInstant } from '../../domain/dates';
 import { systemClock } from '../../src/device/clock';
 import { createSignal } from '../../src/device/signal';
 import { runtimeOf } from '../../src/runtime';
+import { never } from '../support/time';
 import { memoryFiles, memoryKeychain, memoryStorage, newHardware, recordingPush } from './standIns';
-
-const never = () => new Promise(() => undefined);
 
 /** The app's real runtime, without screens, on stand-ins that misbehave as phones do. */
 export function newPhone(serverUrl, { http = axios.getAdapter('http'), clock = systemClock } = {}) {
@@ -18,18 +17,24 @@ export function newPhone(serverUrl, { http = axios.getAdapter('http'), clock = s
       if (life.isAlive) await phone.onDiskAccess(kind);
       if (!life.isAlive) await never();
     };
+    const whileAlive =
+      run =>
+      (...inputs) =>
+        life.isAlive ? run(...inputs) : never();
+    const heard = ({ get, subscribe }) => ({ get, subscribe: run => subscribe(whileAlive(run)) });
+    const { show, schedule } = phone.push;
     return {
       build: { audience: 'everyone', serverUrl, allowsPlainHttp: true, version: 'test' },
       locale: 'en',
-      clock: { ...clock, after: (delay, run) => clock.after(delay, () => life.isAlive && run()) },
-      http: config => (life.isAlive ? phone.http(config) : never()),
+      clock: { ...clock, after: (delay, run) => clock.after(delay, whileAlive(run)) },
+      http: whileAlive(config => phone.http(config)),
       storage: memoryStorage(phone.hardware, access),
       secrets: memoryKeychain(phone.hardware, access),
       files: memoryFiles(phone.hardware, access),
-      connected: phone.connected,
-      foreground: phone.foreground,
+      connected: heard(phone.connected),
+      foreground: heard(phone.foreground),
       location: { locate: never },
-      push: phone.push,
+      push: { ...phone.push, show: whileAlive(show), schedule: whileAlive(schedule) },
     };
   }
 
@@ -49,15 +54,32 @@ export function newPhone(serverUrl, { http = axios.getAdapter('http'), clock = s
     },
     /** The case as a screen would show it. */
     view: id => phone.workspace.selectCases(phone.workspace.store.getState()).get(id)?.record,
+    /** The bytes that a screen would show for a photo. */
+    async look(photo, size) {
+      const uri = await phone.workspace.photos.uriOf(photo, size);
+      return phone.hardware.files.get(uri.replace(`file:///${phone.hardware.appFolder}/`, ''));
+    },
+    /** The storage keys and file paths that start with this text. */
+    storedUnder: prefix =>
+      [...phone.hardware.values.keys(), ...phone.hardware.files.keys()].filter(name =>
+        name.startsWith(prefix),
+      ),
 
     kill() {
       process.isAlive = false;
     },
+    /** Between any two launches the system empties the temporary folder and moves the app's. */
     async launch() {
       phone.kill();
+      phone.hardware.temporaryFiles.clear();
+      phone.hardware.appFolder = randomUUID();
       process = { isAlive: true };
       phone.device = deviceFor(process);
       phone.runtime = await runtimeOf(phone.device);
+    },
+    reinstall() {
+      phone.hardware = { ...newHardware(), keychain: phone.hardware.keychain };
+      return phone.launch();
     },
     async shutDown() {
       await phone.runtime.account.close();

@@ -20,7 +20,6 @@ test('a whole visit made offline survives a restart and reaches the real server'
   await phone.save(id, 'saveItem', inspectionDate());
   await phone.save(id, 'saveItem', seepageLocation());
   await phone.save(id, 'submit', {});
-  phone.hardware.temporaryFiles.clear();
   await phone.launch();
   expect(phone.view(id)).toMatchObject({ status: 'submitted', progress: 67 });
 
