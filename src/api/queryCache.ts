@@ -41,7 +41,8 @@ export async function openQueryCache(disk: Disk, key: string, clock: Clock) {
   }
 
   const unsubscribe = client.getQueryCache().subscribe(event => {
-    if (event.type === 'updated' && event.action.type === 'success' && event.query.meta?.isKept) {
+    const isFetched = event.type === 'updated' && event.action.type === 'success';
+    if ((isFetched || event.type === 'removed') && event.query.meta?.isKept) {
       cancelSave ??= clock.after(SECOND, save);
     }
   });

@@ -56,7 +56,7 @@ export async function openWorkspace(options: Options) {
   const work = createSiteWork(context, sender, selectCases);
   const download = createCaseDownload(context, shelf, photos);
   const alerts = createAlertRelay(context, selectCases, translations.t);
-  const catchUp = createCatchUp(queries.client, download, alerts);
+  const catchUp = createCatchUp(context, queries.client, download, alerts);
   const poller = createPoller(context, {
     onRecovery: sender.sendNow,
     async onState(state) {

@@ -56,6 +56,7 @@ export function createCaseDownload(context: SyncContext, shelf: CaseShelf, photo
     // While the disk holds a copy from before a restore, its revision must not be trusted.
     const isBehind = !(await shelf.flush()) && afterRestore;
     store.dispatch(linkUpdated({ epoch: isBehind ? link.epoch : epoch, closedCount }));
+    await store.flush();
   }
 
   async function fetchThumbnails() {
