@@ -15,6 +15,7 @@ export function newPhone(serverUrl, { http = axios.getAdapter('http'), clock = s
     // A dead process touches neither the disk nor the network again.
     const access = async kind => {
       if (life.isAlive) await phone.onDiskAccess(kind);
+      if (kind === 'write' && (life.writesToLive -= 1) === 0) life.isAlive = false;
       if (!life.isAlive) await never();
     };
     const whileAlive =
@@ -68,12 +69,16 @@ export function newPhone(serverUrl, { http = axios.getAdapter('http'), clock = s
     kill() {
       process.isAlive = false;
     },
+    /** The app dies just before this many more writes would have landed. */
+    killAtWrite(count) {
+      process.writesToLive = count;
+    },
     /** Between any two launches the system empties the temporary folder and moves the app's. */
     async launch() {
       phone.kill();
       phone.hardware.temporaryFiles.clear();
       phone.hardware.appFolder = randomUUID();
-      process = { isAlive: true };
+      process = { isAlive: true, writesToLive: Infinity };
       phone.device = deviceFor(process);
       phone.runtime = await runtimeOf(phone.device);
     },

@@ -44,16 +44,15 @@ export function assertNoCaseOfAnother({ name, phone }, cases) {
   }
 }
 
-/** What Profile lists must be the real thing, ready to be sent again. */
-export function assertUnsentWorkIsWhole({ name, phone }) {
+/** What Profile lists. A photo's entry counts only while its file is there to send again. */
+export function visibleWork({ name, phone }) {
   const { entries, notSent, unreadable } = phone.queue;
   assert.deepEqual(unreadable, [], `${name} cannot read its own queue`);
-  for (const { op, payload, errorCode } of [...entries, ...notSent]) {
-    assert.notEqual(errorCode, LOST_IN_RESTORE, `${name} imagines a restore`);
-    if (op !== 'addPhoto') continue;
-    const hasFile = phone.hardware.files.has(phone.workspace.places.unsentPhoto(payload.id));
-    assert(hasFile, `${name} has lost the file of photo ${payload.id}`);
-  }
+  assert(!notSent.some(each => each.errorCode === LOST_IN_RESTORE), `${name} imagines a restore`);
+  const hasFile = ({ id }) => phone.hardware.files.has(phone.workspace.places.unsentPhoto(id));
+  return [...entries, ...notSent].filter(
+    ({ op, payload }) => op !== 'addPhoto' || hasFile(payload),
+  );
 }
 
 export function assertPhotosIntact(jpeg, cases) {

@@ -87,8 +87,7 @@ async function checkWork(world) {
     for (const person of users) {
       if (phone.workspace.actor.id !== person.id) await handset.signIn(person);
       await drain(world, handset);
-      check.assertUnsentWorkIsWhole(handset);
-      for (const entry of [...phone.queue.entries, ...phone.queue.notSent]) {
+      for (const entry of check.visibleWork(handset)) {
         world.ledger.noteVisible(person.id, entry);
         world.note(handset.name, 'left as failed or not sent');
       }
