@@ -16,6 +16,7 @@ export * from './importer';
 export * from './items';
 export * from './notes';
 export * from './office';
+export * from './pdf';
 export * from './photos';
 export * from './privacy';
 export * from './problems';

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { Refusal } from '../../domain/errors';
 import {
   companyFieldsSchema,
@@ -13,6 +14,7 @@ import { OFFICE } from '../sync/changeFeed';
 import { checkLogo } from './checkLogo';
 import { changeCompany, readCompany, readLetterhead, type Letterhead } from './details';
 
+const form = z.object({ file: z.file() });
 const response = { 200: companyReplySchema };
 
 export const companyRoutes: Routes = async (app, { db, feed }) => {
@@ -30,13 +32,13 @@ export const companyRoutes: Routes = async (app, { db, feed }) => {
     request => save(request, 'editCompany', request.body),
   );
 
-  app.get('/company/logo', async (_request, reply) => {
+  app.get('/company/logo', { schema: { sendsFile: ['image/png'] } }, async (_request, reply) => {
     const { logo } = await readLetterhead(db);
     if (!logo) throw new Refusal('not_found');
     return reply.type('image/png').send(logo);
   });
 
-  app.post('/company/logo', { config: ADMIN_ONLY, schema: { response } }, async request => {
+  app.post('/company/logo', { config: ADMIN_ONLY, schema: { form, response } }, async request => {
     const logo = await checkLogo((await readUpload(request, 'meta', MAX_LOGO_BYTES)).file);
     return save(request, 'setLogo', { logo, logoKey: `${hash('sha256', logo).slice(0, 40)}.png` });
   });

@@ -6,6 +6,7 @@ import { companyRoutes } from '../company/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { officeRoutes } from '../office/routes';
 import { photoRoutes } from '../photos/routes';
+import { reportRoutes } from '../reports/routes';
 import { spreadsheetRoutes } from '../spreadsheets/routes';
 import { syncRoutes } from '../sync/routes';
 import { userRoutes } from '../users/routes';
@@ -21,6 +22,7 @@ export const FEATURES: Routes[] = [
   officeCaseRoutes,
   siteWorkRoutes,
   photoRoutes,
+  reportRoutes,
   notificationRoutes,
   officeRoutes,
   spreadsheetRoutes,
