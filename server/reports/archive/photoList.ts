@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
 import { hongKongDate, hongKongTime } from '../../../domain/dates';
+import { NEEDS_GUARD } from '../../spreadsheets/files/formulaGuard';
 import { describeItem, type NumberedPhoto } from '../photoIndex';
 import type { Copy } from './fileNames';
 
@@ -10,9 +11,6 @@ export interface ListedFile {
   sha256: string;
   photo: NumberedPhoto;
 }
-
-// Without it, Excel reads the file in the system's legacy encoding.
-const BYTE_ORDER_MARK = '\uFEFF';
 
 export function photoList(t: TFunction, files: ListedFile[]): Buffer {
   const columns: [string, (file: ListedFile) => string | number][] = [
@@ -33,5 +31,6 @@ export function photoList(t: TFunction, files: ListedFile[]): Buffer {
     columns.map(([heading]) => heading),
     ...files.map(file => columns.map(([, valueOf]) => valueOf(file))),
   ];
-  return Buffer.from(`${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: true })}\r\n`);
+  const csv = Papa.unparse(rows, { escapeFormulae: NEEDS_GUARD });
+  return Buffer.from(`${Papa.BYTE_ORDER_MARK}${csv}\r\n`);
 }

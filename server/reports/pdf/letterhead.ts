@@ -11,6 +11,14 @@ const CONTACT_WIDTH = 180;
 /** An address typed on more lines than this is run together. */
 const MAX_ADDRESS_LINES = 4;
 const GAP = 12;
+const LONGEST_WHOLE_PART = 32;
+
+/** Makes an address break at its commas rather than inside a street's name. */
+const withWholeParts = (address: string) =>
+  asOneLine(address)
+    .split(', ')
+    .map(part => (part.length > LONGEST_WHOLE_PART ? part : part.replaceAll(' ', '\u00A0')))
+    .join(', ');
 
 /** Nothing, until the firm has filled in its details. */
 export async function letterheadOf(report: Report): Promise<Block[]> {
@@ -27,7 +35,7 @@ export async function letterheadOf(report: Report): Promise<Block[]> {
   const typedLines = address.split('\n');
   const addressLines = typedLines.length > MAX_ADDRESS_LINES ? [address] : typedLines;
   const contact = [...addressLines, phone && report.t('pdf.phonePrefix') + phone].flatMap(text =>
-    wrap(asOneLine(text), TYPE.small, CONTACT_WIDTH),
+    wrap(withWholeParts(text), TYPE.small, CONTACT_WIDTH),
   );
 
   const height = Math.max(logoSize?.height ?? 0, names.length * 16, contact.length * 12);
