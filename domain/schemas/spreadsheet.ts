@@ -69,6 +69,7 @@ export type SkipReason = (typeof SKIP_REASONS)[number];
 export const IMPORT_NOTICES = [
   'no_rows',
   'no_address_column',
+  'headings_guessed',
   'no_due_date',
   'month_first',
   'day_first',

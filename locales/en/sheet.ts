@@ -70,6 +70,7 @@ export const sheet = {
     lostDigits:
       'The spreadsheet shortened this number to “{{text}}”. Format the column as text and type it again',
     cellError: 'The cell holds the spreadsheet error {{text}}',
+    ditto: '“{{text}}” means nothing on a case of its own. Write the value out',
     unknownAssignee: 'No member of staff has the name or e-mail “{{text}}”',
     unavailableAssignee: '“{{text}}” is not an active technician',
     ambiguousAssignee: 'More than one technician is called “{{text}}”. Use their e-mail',
@@ -90,6 +91,7 @@ export const sheet = {
   notices: {
     no_rows: 'There are no rows to import',
     no_address_column: 'No column is matched to the site address. Choose the one that holds it',
+    headings_guessed: 'Line {{line}} is taken as the headings, so it does not become a case',
     no_due_date: 'Some rows have no due date. Give one date for them all, or add it in the file',
     month_first:
       'Some dates have the month first, as in 3/25/2027. Write them day first, or as 2027-03-25',

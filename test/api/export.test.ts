@@ -146,7 +146,7 @@ test('another firm’s case is not taken for ours that has the same number', asy
 
 test.each([
   ['xlsx', 'en', 'Site address'],
-  ['csv', 'zh-HK', '現場地址'],
+  ['csv', 'zh-HK', '地址'],
 ])(
   'the %s template in %s has no rows, and every column is matched',
   async (format, language, heading) => {

@@ -39,6 +39,7 @@ test.each(
     'mixed line ends': CLEAN.replace('\n', '\r'),
     'a title': `Jobs, March, 2027\nAddress:\t1 Office Road\n\n${textOf('\t')}`,
     'empty rows': `\n${CLEAN.replaceAll('\n', '\n \n,,,,,,\n')}\n,,,,,,\n`,
+    'formatted rows to the end of the sheet': CLEAN + '\n,,,,,,'.repeat(200_000),
     'repeated headings and a total': textOf(',', [HEADINGS, ROWS[0], HEADINGS, ROWS[1], ['Total']]),
     'columns in another order': textOf(
       ',',
@@ -100,6 +101,25 @@ test.each(['Asia/Hong_Kong', 'America/Los_Angeles', 'Pacific/Kiritimati'])(
     });
   },
 );
+
+test('one pasted column of addresses keeps its commas', async () => {
+  const cases = await casesIn('Address\nFlat B, 12/F, Oak House', { defaultDueDate: '2027-03-01' });
+  expect(cases).toMatchObject([{ siteAddress: 'Flat B, 12/F, Oak House' }]);
+});
+
+test('the preview says when it takes unknown words for headings', async () => {
+  const { notices } = await preview('building,code_v10\nOak House,7');
+  expect(notices.map(notice => notice.code)).toContain('headings_guessed');
+});
+
+test('a long text keeps every row and its line', async () => {
+  const addresses = Array.from({ length: 50 }, (_, at) => `Flat ${at},\n"Oak" House`);
+  const text = `Address\n${addresses.map(quoted).join('\n'.repeat(111))}`;
+  const { rows } = await preview(text, { defaultDueDate: '2027-03-01' });
+  expect(rows.map(row => [row.line, row.case.siteAddress])).toEqual(
+    addresses.map((address, at) => [2 + 111 * at, address]),
+  );
+});
 
 describe('the order of day and month', () => {
   const due = (...dates) => ['Address,Due', ...dates.map((date, index) => `Site ${index},${date}`)];
@@ -172,6 +192,7 @@ test.each([
   ['Description', 'leak, ceiling', 'more cells than there are headings'],
   ['Description', '"leak\nB,drip', 'quotation mark'],
   ['Phone', '8.529123E+10', 'shortened this number'],
+  ['Contact', '同上', 'Write the value out'],
   ['Phone', 'ask the guard', 'Enter a phone number'],
   ['Urgent', 'maybe', 'neither yes nor no'],
   ['Urgent', '!!', 'neither yes nor no'],

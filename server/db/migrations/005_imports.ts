@@ -4,7 +4,7 @@ create function match_key(words text) returns text language sql immutable parall
   select left(translate(lower(normalize(words, nfkc) collate "C"), E' \\t\\n', ''), 200)
 $$;
 
-create index cases_by_reference on cases (match_key(reference)) where reference <> '';
+create index cases_by_reference on cases (match_key(reference), serial) where reference <> '';
 create index cases_by_site on cases (match_key("siteAddress"), "dueDate");
 
 -- The row that each imported case came from, so that it is still known after the case is edited.

@@ -1,65 +1,53 @@
-import { hash } from 'node:crypto';
 import { caseFieldsSchema, type CaseFields } from '../../../domain/schemas/caseInput';
 import type { ImportColumn } from '../../../domain/schemas/spreadsheet';
 import type { Database } from '../../db/connection';
 import { inBatches } from '../batches';
-import { findKnownCases, type Clues, type KnownCase } from './knownCases';
-import type { ReadRow, Skip } from './readRow';
-import { plainForm } from './words';
-
-const CASE_FIELDS = caseFieldsSchema.keyof().options;
-
-/** Stricter than a search's folding, under which Flat 1, 12/F would be Flat 11, 2/F. */
-const comparable = (value: unknown) => plainForm(String(value)).toLowerCase();
-
-const digestOf = (values: unknown[]) => hash('sha256', values.map(comparable).join('\0'), 'base64');
-
-/** Stands for all that a row says. Empty fields are left out, so a new field changes no stored one. */
-export function fingerprintOf({ fields, assignee, caseNo }: ReadRow): string {
-  const said = Object.entries({ ...fields, assigneeId: assignee?.id, caseNo });
-  return digestOf(said.filter(([, value]) => value).sort());
-}
-
-function cluesOf(row: ReadRow): Clues {
-  const { line, caseNo, reference, fields } = row;
-  if (reference || !fields) return { line, caseNo, reference };
-  const { siteAddress, dueDate } = fields;
-  return { line, caseNo, siteAddress, dueDate, fingerprint: fingerprintOf(row) };
-}
+import { digestOf } from './digest';
+import { casesAtSites, casesNamedBy, type CaseAtSite, type KnownCase } from './knownCases';
+import { isReady, type ReadRow, type Skip } from './readRow';
 
 /** Assigning or reassigning a case does not make it another job. */
-const fitsAssignee = ({ assignee }: ReadRow, { assigneeId, pastAssigneeIds }: KnownCase) =>
+const fitsAssignee = ({ assignee }: ReadRow, { assigneeId, pastAssigneeIds }: CaseAtSite) =>
   !assignee || !assigneeId || [assigneeId, ...pastAssigneeIds].includes(assignee.id);
 
-function knownAs(row: ReadRow, found: KnownCase[], given: (keyof CaseFields)[]): Skip | undefined {
-  const isWholeRow = (known: KnownCase) =>
-    fitsAssignee(row, known) &&
-    given.every(field => comparable(known[field]) === comparable(row.fields?.[field]));
-  // Every firm has a C-2027-0001. An export's id tells whether it is this firm's.
-  const isThisFirms = (known: KnownCase) => (row.text.caseId ?? known.id) === known.id;
-  const tests: [Skip['reason'], (known: KnownCase) => boolean][] = [
-    ['known_case_no', known => known.clue === 'caseNo' && isThisFirms(known)],
-    ['known_reference', known => known.clue === 'reference'],
-    ['known_row', known => known.clue === 'fingerprint'],
-    ['known_row', known => known.clue === 'site' && isWholeRow(known)],
-  ];
-  for (const [reason, isMatch] of tests) {
-    const match = found.find(isMatch);
-    if (match) return { reason, text: match.caseNo };
-  }
-  return undefined;
+/** Finds the case that agrees with a row in every column that the list has. */
+function wholeRowMatcher(db: Database, columns: ImportColumn[]) {
+  const compared = caseFieldsSchema
+    .keyof()
+    .options.filter(field => field === 'dueDate' || columns.some(column => column.field === field));
+  // A whole list may share one estate's address, so each site's cases are fetched only once.
+  const fetchedSites = new Set<string>();
+  const casesByDigest = new Map<string, CaseAtSite[]>();
+  return {
+    async fetchFor(rows: ReadRow[]) {
+      const sites: CaseFields[] = [];
+      for (const { fields, reference } of rows.filter(isReady)) {
+        const site = fields.dueDate + fields.siteAddress;
+        if (reference || fetchedSites.has(site)) continue;
+        fetchedSites.add(site);
+        sites.push(fields);
+      }
+      for (const known of await casesAtSites(db, sites)) {
+        const digest = digestOf(known, compared);
+        casesByDigest.set(digest, [...(casesByDigest.get(digest) ?? []), known]);
+      }
+    },
+    matchOf: (row: ReadRow) =>
+      row.fields && !row.reference
+        ? casesByDigest.get(digestOf(row.fields, compared))?.find(known => fitsAssignee(row, known))
+        : undefined,
+  };
 }
 
 /** Finds rows that repeat an earlier row of their own list. */
 function repeatFinder() {
   const firstLines = new Map<string, number>();
-  return (row: ReadRow): Skip | undefined => {
-    if (!row.fields) return undefined;
-    const job =
-      row.caseNo || row.reference ? digestOf([row.caseNo, row.reference]) : fingerprintOf(row);
+  return ({ line, fields, caseNo, reference, fingerprint }: ReadRow): Skip | undefined => {
+    if (!fields) return undefined;
+    const job = caseNo || reference ? digestOf({ caseNo, reference }) : fingerprint;
     const firstLine = firstLines.get(job);
     if (firstLine) return { reason: 'repeated', text: String(firstLine) };
-    firstLines.set(job, row.line);
+    firstLines.set(job, line);
     return undefined;
   };
 }
@@ -71,14 +59,25 @@ export async function skipDuplicates(
   columns: ImportColumn[],
   ignored: ReadonlySet<string> = new Set(),
 ): Promise<ReadRow[]> {
-  const given = CASE_FIELDS.filter(field => columns.some(column => column.field === field));
+  const wholeRows = wholeRowMatcher(db, columns);
   const repeatOf = repeatFinder();
+  const skipAs = (reason: Skip['reason'], known?: KnownCase | null) =>
+    known && !ignored.has(known.id) ? { reason, text: known.caseNo } : undefined;
   const checked: ReadRow[] = [];
   for await (const batch of inBatches(rows)) {
-    const found = await findKnownCases(db, batch.filter(row => !row.skip).map(cluesOf));
-    for (const row of batch) {
-      const own = found.filter(known => known.line === row.line && !ignored.has(known.id));
-      checked.push({ ...row, skip: row.skip ?? knownAs(row, own, given) ?? repeatOf(row) });
+    const named = await casesNamedBy(db, batch);
+    await wholeRows.fetchFor(batch.filter((_, at) => !named[at]?.byFingerprint));
+    for (const [at, row] of batch.entries()) {
+      const { byCaseNo, byReference, byFingerprint } = named[at] ?? {};
+      // Every firm has a C-2027-0001. An export's id tells whether it is this firm's.
+      const isThisFirms = !row.text.caseId || row.text.caseId === byCaseNo?.id;
+      const skip =
+        row.skip ??
+        skipAs('known_case_no', isThisFirms ? byCaseNo : null) ??
+        skipAs('known_reference', byReference) ??
+        skipAs('known_row', byFingerprint ?? wholeRows.matchOf(row)) ??
+        repeatOf(row);
+      checked.push({ ...row, skip });
     }
   }
   return checked;

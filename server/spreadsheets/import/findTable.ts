@@ -16,12 +16,15 @@ export interface Table {
   headingLine: number;
   headings: string[];
   hasLinesAbove: boolean;
+  /** The headings are known neither by their words nor from the user. */
+  isHeadingGuessed: boolean;
   columns: ImportColumn[];
   rows: GridRow[];
 }
 
 const ROWS_SEARCHED = 30;
 const NEEDED_FIELD_SCORE = 100;
+const STANDALONE_NUMBER = /(?<![a-z\d])\p{Nd}{2}/iu;
 
 /** How surely a row is the headings: 0 for not at all, and most when it has both needed fields. */
 function headingScore({ cells }: GridRow) {
@@ -39,9 +42,12 @@ function findHeading(rows: GridRow[]) {
   const scores = rows.map(headingScore);
   const score = Math.max(0, ...scores);
   if (score > 0) return { heading: rows[scores.indexOf(score)], score };
-  // Unknown words may still be headings, but a row with a date or a phone number is a case.
+  // Unknown words may still be headings, but a row with a floor, a date or a phone is a case.
   const first = rows.find(row => widthOf(row) > 1);
-  return { heading: first?.cells.some(cell => /\p{Nd}{2}/u.test(cell)) ? undefined : first, score };
+  return {
+    heading: first?.cells.some(cell => STANDALONE_NUMBER.test(cell)) ? undefined : first,
+    score,
+  };
 }
 
 /** The first sheet with both needed columns, or the separator that shows the most headings. */
@@ -49,9 +55,12 @@ async function chooseGrid(grids: Grid[]) {
   const candidates = [];
   for (const grid of grids) {
     const rows = (await grid.read(ROWS_SEARCHED)).slice(0, ROWS_SEARCHED);
-    const splitRows = rows.filter(row => row.cells.length > 1).length;
-    const candidate = { grid, splitRows, isEmpty: rows.length === 0, ...findHeading(rows) };
-    if (grid.sheetName !== null && candidate.score > 2 * NEEDED_FIELD_SCORE) return candidate;
+    const { heading, score } = findHeading(rows);
+    // Under a lone "Address" heading, commas are part of the addresses.
+    const telling = heading && score > 0 ? [heading] : rows;
+    const splitRows = telling.filter(row => row.cells.length > 1).length;
+    const candidate = { grid, heading, score, splitRows, isEmpty: rows.length === 0 };
+    if (grid.sheetName !== null && score > 2 * NEEDED_FIELD_SCORE) return candidate;
     candidates.push(candidate);
   }
   return candidates.sort(
@@ -99,6 +108,7 @@ export async function findTable(grids: Grid[], options: ImportOptions): Promise<
     headingLine,
     headings,
     hasLinesAbove: all.some(row => row.line < headingLine),
+    isHeadingGuessed: chosen.score === 0 && headingLine > 0 && !options.headingLine,
     columns: columnsOf(headings, rows, options.columns),
     rows,
   };

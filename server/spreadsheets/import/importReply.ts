@@ -17,6 +17,7 @@ const lacksDueDate = ({ field, cause }: RowFault) =>
 const APPLIES: Record<ImportNotice, (result: ImportResult) => boolean> = {
   no_rows: ({ rows }) => rows.length === 0,
   no_address_column: ({ table }) => !table.columns.some(({ field }) => field === 'siteAddress'),
+  headings_guessed: ({ table }) => table.isHeadingGuessed,
   no_due_date: ({ rows }) => rows.some(row => isInvalid(row) && row.faults.some(lacksDueDate)),
   month_first: ({ dateNotice }) => dateNotice === 'month_first',
   day_first: ({ dateNotice }) => dateNotice === 'day_first',

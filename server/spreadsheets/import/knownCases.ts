@@ -1,53 +1,51 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { caseFieldsSchema, type CaseFields } from '../../../domain/schemas/caseInput';
 import { selectList } from '../../cases/columns';
+import type { Condition } from '../../cases/filters';
 import type { StoredCase } from '../../cases/readCase';
 import type { Database } from '../../db/connection';
+import type { ReadRow } from './readRow';
 
-/** What a row may be recognised by. */
-export interface Clues {
-  line: number;
-  caseNo?: string;
-  reference?: string;
-  fingerprint?: string;
-  siteAddress?: string;
-  dueDate?: string;
-}
+export type KnownCase = Pick<StoredCase, 'id' | 'caseNo'>;
 
-export interface KnownCase
-  extends CaseFields, Pick<StoredCase, 'id' | 'caseNo' | 'assigneeId' | 'pastAssigneeIds'> {
-  /** The row that led to this case, and by which clue. */
-  line: number;
-  clue: 'caseNo' | 'reference' | 'fingerprint' | 'site';
-}
+/** The oldest case that each of a row's identifiers leads to. */
+export type CasesNamed = Record<'byCaseNo' | 'byReference' | 'byFingerprint', KnownCase | null>;
 
-const COLUMNS = sql.raw(
-  selectList('cases', [
-    ...caseFieldsSchema.keyof().options,
-    ...['id', 'caseNo', 'assigneeId', 'pastAssigneeIds'],
-  ]),
-);
+const oldestWhere = (condition: Condition) => sql`(
+  select json_build_object('id', id, 'caseNo', "caseNo") from cases
+  where ${condition} order by serial limit 1)`;
 
-const MATCHES: Record<KnownCase['clue'], RawBuilder<unknown>> = {
-  caseNo: sql`cases."caseNo" = clues."caseNo"`,
-  reference: sql`cases.reference <> '' and match_key(cases.reference) = match_key(clues.reference)`,
-  fingerprint: sql`cases.id in (
-    select "caseId" from imported_rows where imported_rows.fingerprint = clues.fingerprint)`,
-  site: sql`match_key(cases."siteAddress") = match_key(clues."siteAddress")
-    and cases."dueDate" = clues."dueDate"`,
-};
-
-/** The cases that each row might be, oldest first. */
-export async function findKnownCases(db: Database, clues: Clues[]): Promise<KnownCase[]> {
-  const searches = Object.entries(MATCHES).map(
-    ([clue, matches]) =>
-      sql`select ${sql.lit(clue)} as clue, serial, ${COLUMNS} from cases where ${matches}`,
+/** One entry a row, in their order. */
+export async function casesNamedBy(db: Database, rows: ReadRow[]): Promise<CasesNamed[]> {
+  const identifiers = (['caseNo', 'reference', 'fingerprint'] as const).map(
+    identifier => sql`${rows.map(row => row[identifier])}::text[]`,
   );
-  const { rows } = await sql<KnownCase>`
-    select clues.line, found.*
-    from json_to_recordset(${JSON.stringify(clues)}) clues (line integer, "caseNo" text,
-      reference text, fingerprint text, "siteAddress" text, "dueDate" date),
-    lateral (${sql.join(searches, sql` union all `)}) found
-    order by serial`.execute(db);
+  const found = await sql<CasesNamed>`select
+    ${oldestWhere(sql`"caseNo" = given.number`)} as "byCaseNo",
+    ${oldestWhere(sql`reference <> '' and match_key(reference) = match_key(given.ref)`)} as "byReference",
+    ${oldestWhere(sql`id in (select "caseId" from imported_rows where fingerprint = given.print)`)} as "byFingerprint"
+    from unnest(${sql.join(identifiers)}) with ordinality given (number, ref, print, place)
+    order by place`.execute(db);
+  return found.rows;
+}
+
+export type CaseAtSite = CaseFields &
+  KnownCase &
+  Pick<StoredCase, 'assigneeId' | 'pastAssigneeIds'>;
+
+const AT_SITE_COLUMNS = selectList('cases', [
+  ...caseFieldsSchema.keyof().options,
+  ...['id', 'caseNo', 'assigneeId', 'pastAssigneeIds'],
+]);
+
+/** The cases that share their address and due date with one of these. */
+export async function casesAtSites(db: Database, sites: CaseFields[]): Promise<CaseAtSite[]> {
+  const { rows } = await sql<CaseAtSite>`select ${sql.raw(AT_SITE_COLUMNS)}
+    from unnest(
+      ${sites.map(site => site.siteAddress)}::text[], ${sites.map(site => site.dueDate)}::date[]
+    ) site (address, due), lateral (
+      select * from cases where match_key("siteAddress") = match_key(address) and "dueDate" = due
+      order by serial
+    ) cases`.execute(db);
   return rows;
 }

@@ -1,3 +1,4 @@
+import type { ZodError } from 'zod';
 import { problemsByField } from '../../../domain/problems';
 import { caseFieldsSchema, type CaseFields } from '../../../domain/schemas/caseInput';
 import type { ImportField, SkipReason } from '../../../domain/schemas/spreadsheet';
@@ -8,6 +9,7 @@ import type { GridRow } from '../files/grid';
 import type { FindAssignee } from './assignees';
 import { readCode, readCount, readWords, readYesOrNo, saysClosed } from './cellValues';
 import type { DateReader } from './dateColumns';
+import { digestOf } from './digest';
 import { CellFault, type RowFault } from './faults';
 import type { Table } from './findTable';
 import { textOfRow, type RowText } from './rowText';
@@ -25,6 +27,8 @@ export interface ReadRow {
   /** These two say which job the row is, also when it has faults. Empty when it has none. */
   caseNo: string;
   reference: string;
+  /** Stands for all that the row says. */
+  fingerprint: string;
   /** Missing when there are faults. */
   fields?: CaseFields;
   assignee: User | null;
@@ -45,6 +49,7 @@ interface RowContext {
 }
 
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|#{4,})$/;
+const DITTO = /^(同上|〃|ditto|-do-|(same )?as above)$/i;
 const TOTALS = foldedWords('total, totals, subtotal, grand total, 合計, 總計, 總數, 小計');
 
 function readCells(text: RowText, { dates, defaultDueDate }: RowContext) {
@@ -90,41 +95,51 @@ function skipOf({ cells }: GridRow, text: RowText, table: Table): Skip | undefin
   return isHeading || isTotal ? { reason: 'not_a_case' } : undefined;
 }
 
-export function readRow(row: GridRow, context: RowContext): ReadRow {
-  const text = textOfRow(row, context.table.columns);
-  const values = readCells(text, context);
-  const assignee = context.findAssignee(text.assignee ?? '', text.assigneeEmail ?? '');
-  const parsed = caseFieldsSchema.safeParse(values);
-
-  // One cause a field: each of these steps knows more than the one before it.
-  const causes: Record<string, RowFault['cause']> = parsed.error
-    ? problemsByField(parsed.error)
-    : {};
+/** One cause a field: each of these steps knows more than the one before it. */
+function faultsOf(text: RowText, values: object, refusal?: ZodError): RowFault[] {
+  const causes: Record<string, RowFault['cause']> = refusal ? problemsByField(refusal) : {};
   for (const [field, value] of Object.entries(values)) {
     if (value instanceof CellFault) causes[field] = value;
   }
-  if (assignee instanceof CellFault)
-    causes[text.assignee ? 'assignee' : 'assigneeEmail'] = assignee;
   for (const [field, cell] of Object.entries(text)) {
     if (SPREADSHEET_ERROR.test(cell)) causes[field] = new CellFault('cellError');
+    if (DITTO.test(cell) && !text.caseId) causes[field] = new CellFault('ditto');
   }
-  const misshapen = shapeFault(row, context.table);
-  const faults: RowFault[] = misshapen
-    ? [{ field: null, cause: misshapen }]
-    : Object.entries(causes).map(([field, cause]) => ({ field: field as ImportField, cause }));
+  return Object.entries(causes).map(([field, cause]) => ({ field: field as ImportField, cause }));
+}
 
-  const identifier = (value: unknown) => {
-    const { data = '' } = caseFieldsSchema.shape.reference.safeParse(value);
-    return misshapen || saysNothing(data) || SPREADSHEET_ERROR.test(data) ? '' : data;
-  };
+/** Empty unless the value can stand for one job: many rows may say "N/A". */
+function identifierIn(value: unknown) {
+  const { data = '' } = caseFieldsSchema.shape.reference.safeParse(value);
+  return saysNothing(data) || SPREADSHEET_ERROR.test(data) ? '' : data;
+}
+
+export function readRow(row: GridRow, context: RowContext): ReadRow {
+  const { line } = row;
+  const text = textOfRow(row, context.table.columns);
+  const misshapen = shapeFault(row, context.table);
+  if (misshapen) {
+    const faults = [{ field: null, cause: misshapen }];
+    return { line, text, caseNo: '', reference: '', fingerprint: '', assignee: null, faults };
+  }
+
+  const values = readCells(text, context);
+  const parsed = caseFieldsSchema.safeParse(values);
+  const found = context.findAssignee(text.assignee ?? '', text.assigneeEmail ?? '');
+  const assigneeField = text.assignee ? 'assignee' : 'assigneeEmail';
+  const faults = faultsOf(text, { [assigneeField]: found, ...values }, parsed.error);
+  const fields = faults.length === 0 ? parsed.data : undefined;
+  const assignee = found instanceof CellFault ? null : found;
+  const caseNo = identifierIn(plainForm(text.caseNo ?? '').toUpperCase());
   return {
-    line: row.line,
+    line,
     text,
-    caseNo: identifier(plainForm(text.caseNo ?? '').toUpperCase()),
-    reference: identifier(values.reference),
-    fields: faults.length === 0 ? parsed.data : undefined,
-    assignee: assignee instanceof CellFault ? null : assignee,
+    caseNo,
+    reference: identifierIn(values.reference),
+    fingerprint: fields ? digestOf({ caseNo, assigneeId: assignee?.id, ...fields }) : '',
+    fields,
+    assignee,
     faults,
-    skip: misshapen ? undefined : skipOf(row, text, context.table),
+    skip: skipOf(row, text, context.table),
   };
 }
