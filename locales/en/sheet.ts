@@ -37,15 +37,6 @@ export const sheet = {
   },
   yes: 'Yes',
   no: 'No',
-  statuses: {
-    draft: 'Draft',
-    assigned: 'Assigned',
-    in_progress: 'In progress',
-    submitted: 'Submitted',
-    returned: 'Returned',
-    closed: 'Closed',
-    cancelled: 'Cancelled',
-  },
   readingTypes: {
     moisture: 'Moisture',
     surface_temperature: 'Surface temperature',

@@ -40,15 +40,6 @@ export const sheet: Translation<typeof english> = {
   },
   yes: '是',
   no: '否',
-  statuses: {
-    draft: '草稿',
-    assigned: '已指派',
-    in_progress: '進行中',
-    submitted: '已提交',
-    returned: '已退回',
-    closed: '已完結',
-    cancelled: '已取消',
-  },
   readingTypes: { moisture: '濕度', surface_temperature: '表面溫度', insulation: '絕緣電阻' },
   guide: {
     siteAddress: '必須填寫。每行一宗個案，中英文均可',

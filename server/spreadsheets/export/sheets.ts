@@ -4,7 +4,12 @@ import { TEXT, type Language } from '../../../locales';
 import type { CellKind, OutputRow, OutputSheet } from '../files/outputSheet';
 import type { ExportedCase, ExportedReading } from './exportRows';
 
-type Words = (typeof TEXT)[Language]['sheet'];
+function wordsIn(language: Language) {
+  const { sheet, cases } = TEXT[language];
+  return { ...sheet, statuses: { ...cases.status, cancelled: cases.cancelled } };
+}
+
+type Words = ReturnType<typeof wordsIn>;
 type Heading = keyof Words['headings'];
 type Pages<Row> = AsyncIterable<Row[]> | Iterable<Row[]>;
 
@@ -77,7 +82,7 @@ const GUIDE_SHEET: Column<keyof Words['guide']>[] = [
 const sheetOf =
   <Row>(name: keyof Words['names'], columns: Column<Row>[]) =>
   (language: Language, pages: Pages<Row>): OutputSheet => {
-    const words = TEXT[language].sheet;
+    const words = wordsIn(language);
     async function* cellsOf() {
       for await (const rows of pages) {
         yield rows.map(row => columns.map(([, , , valueOf]) => valueOf(row, words)));
