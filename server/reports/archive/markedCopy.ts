@@ -3,7 +3,8 @@ import { MARK_OUTLINE, shapeOf, type MarkShape } from '../../../domain/marks';
 import type { Photo } from '../../../domain/schemas/photo';
 import { markLineOf, type TextShape } from '../text/markText';
 
-const JPEG_QUALITY = 88;
+// Optimised coding holds the whole picture in memory for a second pass.
+const JPEG = { quality: 88, optimiseCoding: false };
 
 /** The letters as outlines, because sharp would look for SVG text's fonts on the system. */
 function lettersOf(shape: TextShape) {
@@ -48,6 +49,6 @@ export function markedCopy(original: Buffer, photo: Photo): Promise<Buffer> {
   </svg>`;
   return sharp(original)
     .composite([{ input: Buffer.from(marks) }])
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG)
     .toBuffer();
 }
