@@ -108,10 +108,12 @@ test('an empty section is left out, and one visit makes no chart', async () => {
   expect((await reportOf(record)).text).toMatch(/^(?!.*35%).*Readings/);
 });
 
-test('a change after the sign-off is stated', async () => {
+test('a sign-off says what was confirmed, and whether the record changed since', async () => {
   const record = await startCase();
   await record.add('signoff', input.signOff());
-  expect((await reportOf(record)).text).not.toContain('changed after this signature');
+  const { text } = await reportOf(record);
+  expect(text).toContain('By signing, I confirm');
+  expect(text).not.toContain('changed after this signature');
   await record.add('items', input.reading());
   expect((await reportOf(record)).text).toContain('changed after this signature');
 });

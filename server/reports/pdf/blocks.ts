@@ -8,7 +8,7 @@ const NOTICE_TONES = {
   danger: { ink: INK.danger, ground: INK.dangerTint },
 };
 
-/** Whether a page may end after this line: never so that one line stands alone. */
+/** Whether a page may end after this line or row: never so that one stands alone. */
 export const mayBreakAfter = (index: number, count: number): boolean =>
   index === count - 1 || (index > 0 && index < count - 2);
 

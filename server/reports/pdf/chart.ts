@@ -16,7 +16,7 @@ import { dayOf, daysOf } from './measuredDays';
 import type { Report } from './report';
 import { BODY, INK, TYPE } from './theme';
 
-const PLOT = { left: BODY.left + 30, right: BODY.right - 150, height: 140, inset: 24 };
+const PLOT = { left: BODY.left + 30, right: BODY.right - 150, height: 130, inset: 24 };
 const KEY = { left: PLOT.right + 14, textLeft: PLOT.right + 38, leading: 11, gap: 5 };
 const MAX_DATE_LABELS = 7;
 

@@ -59,15 +59,16 @@ function headerOf(places: Places, columns: Column[]): Block {
 }
 
 /** One block for each line of the row, so that even a row taller than a page is printed whole. */
-function rowOf(places: Places, row: Cell[], header: Block): Block[] {
+function rowOf(places: Places, row: Cell[], header: Block, mayEndPage: boolean): Block[] {
   const { cells, lineCount } = setCells(places, row);
   return Array.from({ length: lineCount }, (_, index) => {
     const isLast = index === lineCount - 1;
     const above = index === 0 ? PADDING.y : 0;
     const height = above + LEADING + (isLast ? PADDING.y : 0);
+    const maySplitHere = lineCount > LINES_KEPT_WHOLE && mayBreakAfter(index, lineCount);
     return {
       height,
-      keepWithNext: lineCount > LINES_KEPT_WHOLE ? !mayBreakAfter(index, lineCount) : !isLast,
+      keepWithNext: !(isLast ? mayEndPage : maySplitHere),
       continuation: [header],
       draw(doc, top) {
         for (const { lines, x, align } of cells) {
@@ -88,5 +89,7 @@ export function* table(allColumns: Column[], rows: Cell[][], spaceBefore = 0): G
   const places = place(columns);
   const header = headerOf(places, columns);
   yield { ...header, spaceBefore };
-  for (const row of rows) yield* rowOf(places, filled(row), header);
+  for (const [index, row] of rows.entries()) {
+    yield* rowOf(places, filled(row), header, mayBreakAfter(index, rows.length));
+  }
 }
