@@ -29,6 +29,8 @@ const eraseOne = (db: Database, id: string) =>
     if (!before || before.history.some(line => line.action === 'erased')) return;
     const after = erasedCase(before, toInstant(Date.now()));
     await saveChangedCase(trx, before, { case: after, alerts: [] });
+    // From the hash of an imported row and the fields that stay, a phone number could be guessed.
+    await trx.deleteFrom('imported_rows').where('caseId', '=', id).execute();
   });
 
 const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -131,3 +131,20 @@ test('it takes only cases closed before that Hong Kong day, only when confirmed,
   expect(others).toEqual(made.slice(1));
   expect(await erase('2026-03-01')).toEqual([expect.stringContaining('from 0 cases')]);
 });
+
+test('an imported case loses the hash of its row', async () => {
+  const { admin, server } = firm;
+  const form = new FormData();
+  form.append(
+    'file',
+    new Blob(['Address,Due date,Phone\n9 Test Road,2026-03-01,91234567']),
+    'a.csv',
+  );
+  await ok(admin.post('/cases/import', form));
+  const importedRows = async () =>
+    (await sql`select "caseId" from imported_rows`.execute(server.services.db)).rows;
+  const [{ caseId }] = await importedRows();
+  await ok(admin.post(`/cases/${caseId}/cancel`, { reason: 'Called off' }));
+  await erase(input.dayFromToday(2));
+  expect(await importedRows()).toEqual([]);
+});
