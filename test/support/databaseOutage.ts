@@ -8,7 +8,10 @@ export const withoutDatabase = async (url, meanwhile) => {
   const allow = yes => run(`alter database ${pg.escapeIdentifier(name)} allow_connections ${yes}`);
   await allow(false);
   try {
-    await run('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1', [name]);
+    await run(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+      [name],
+    );
     return await meanwhile();
   } finally {
     await allow(true);

@@ -1,17 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { copyFile, mkdtemp, rm, symlink } from 'node:fs/promises';
+import { copyFile, mkdir, mkdtemp, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { buildServer } from '../../scripts/buildServer';
 
-/** The production build in a folder of its own, where no `.env` can reach it. */
+/** The production server, without the office's pages, in a folder that no `.env` reaches. */
 export async function buildInstallation() {
   const folder = await mkdtemp(join(tmpdir(), 'tidemark-built-'));
   await symlink(resolve('node_modules'), join(folder, 'node_modules'));
   await copyFile('package.json', join(folder, 'package.json'));
   await buildServer(join(folder, 'dist/server'));
+  await mkdir(join(folder, 'dist/office'));
   return { folder, remove: () => rm(folder, { recursive: true }) };
 }
 
