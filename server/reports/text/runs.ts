@@ -1,5 +1,6 @@
 import type { Font } from 'fontkit';
 import { fontFor, type Weight } from './fonts';
+import { modernFormOf } from './legacyCharacters';
 
 /** Text that one font can set. Neither pdfkit nor fontkit falls back from font to font. */
 export interface Run {
@@ -33,7 +34,7 @@ export const characterRuns = (text: string, weight: Weight): Run[] =>
     .filter(character => character.replace(UNSEEN, '') !== '')
     .flatMap(
       character =>
-        runOf(character, weight) ??
+        runOf(modernFormOf(character), weight) ??
         runOf(character.normalize('NFKD').replace(UNSEEN, '').replace(/\p{M}/gu, ''), weight) ??
         runOf('?', weight) ??
         [],

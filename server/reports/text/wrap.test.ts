@@ -24,6 +24,8 @@ test.each([
   ['e\u0301', 'é'],
   ['a\u200B\u202Eb\tc', 'ab c'],
   ['葛\u{E0100}', '葛'],
+  ['深水\uE88C泓景\uE05F', '深水埗泓景𣾀'],
+  ['\uEEB8', '?'],
   ['한', '?'],
 ])('%j, which no font holds as typed, is set as %j', (typed, printed) => {
   expect(textOf(lineOf(typed, style))).toBe(printed);
