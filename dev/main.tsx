@@ -5,7 +5,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import type { Device } from '../src/device';
 import { browserDevice } from '../web/device/browserDevice';
-import { followAppLanguage } from '../web/pageLanguage';
+import { followApp } from '../web/followApp';
 import { FakePushGateway } from './FakePushGateway';
 import { AlertBanner } from './panel/AlertBanner';
 import { StandInPanel } from './panel/StandInPanel';
@@ -53,5 +53,5 @@ function Workbench() {
   );
 }
 
-followAppLanguage(device);
+followApp(device);
 createRoot(document.getElementById('root') as HTMLElement).render(<Workbench />);

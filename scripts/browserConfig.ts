@@ -35,4 +35,8 @@ export const buildSettings = (outDir: string): InlineConfig['build'] => ({
   assetsInlineLimit: 0,
   chunkSizeWarningLimit: 3000,
   reportCompressedSize: false,
+  rolldownOptions: {
+    // Libraries mark their files 'use client', which means nothing without server components.
+    onLog: (level, log, print) => log.code === 'MODULE_LEVEL_DIRECTIVE' || print(level, log),
+  },
 });

@@ -5,7 +5,7 @@ import { App } from '../App';
 import type { Device } from '../src/device';
 import { browserDevice } from './device/browserDevice';
 import { memoryTable, sessionTable } from './device/tables';
-import { followAppLanguage } from './pageLanguage';
+import { followApp } from './followApp';
 
 // An office computer is shared, so nothing outlasts the tab.
 const device: Device = browserDevice(
@@ -13,5 +13,5 @@ const device: Device = browserDevice(
   { values: sessionTable('data:'), secrets: sessionTable('secret:'), blobs: memoryTable() },
 );
 
-followAppLanguage(device);
+followApp(device);
 createRoot(document.getElementById('root') as HTMLElement).render(<App device={device} />);

@@ -36,5 +36,7 @@ export async function seedDemoFirm(services: Services): Promise<void> {
     .set({ read: true })
     .where('sentAt', '<', toInstant(now() - 3 * DAY))
     .execute();
+  // The running server may have sent reminders for cases that were only half played.
+  await db.deleteFrom('notifications').where('dueDate', 'is not', null).execute();
   await sendDueReminders(services);
 }

@@ -89,7 +89,7 @@ export async function playCase(
         itemId,
         takenAt,
         annotations,
-        caption: readingLabel,
+        caption: job.place,
         updatedAt: takenAt,
       };
       await addPhoto(

@@ -1,6 +1,6 @@
 export const cases = {
   title: 'Cases',
-  search: 'Search number, address or contact',
+  search: 'Search number or address',
   status: {
     draft: 'Draft',
     assigned: 'Assigned',

@@ -58,7 +58,7 @@ export const items = {
   otherUnit: 'Other',
   unitName: 'Name of the unit',
   unitExample: 'mm',
-  high: 'High: {{limit}}% or more',
+  high: 'High ≥{{limit}}%',
   repeat: 'Repeat last visit',
   lastTime: 'Last time {{value}} · {{step}} of {{total}}',
   skip: 'Skip',

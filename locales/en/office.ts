@@ -7,8 +7,7 @@ export const office = {
   overdueCount: '{{total}} overdue',
   comingWeek: 'The coming week',
   quietWeek: 'No visits or due dates in the next seven days.',
-  visitRow: '{{time}} visit · {{caseNo}}',
-  dueRow: 'Due · {{caseNo}}',
+  visitRow: 'Visit at {{time}}',
   byWeek: 'Cases by week',
   series: {
     opened: 'Opened',

@@ -61,7 +61,7 @@ export const items: Translation<typeof english> = {
   otherUnit: '其他',
   unitName: '單位名稱',
   unitExample: 'mm',
-  high: '偏高：{{limit}}% 或以上',
+  high: '偏高 ≥{{limit}}%',
   repeat: '重複上次測點',
   lastTime: '上次 {{value}} · 第 {{step}} / {{total}} 個',
   skip: '略過',

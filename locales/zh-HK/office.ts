@@ -10,8 +10,7 @@ export const office: Translation<typeof english> = {
   overdueCount: '{{total}} 宗逾期',
   comingWeek: '未來一星期',
   quietWeek: '未來七天沒有上門安排或到期個案。',
-  visitRow: '{{time}} 上門 · {{caseNo}}',
-  dueRow: '到期 · {{caseNo}}',
+  visitRow: '{{time}} 上門',
   byWeek: '每星期個案',
   series: {
     opened: '新增',

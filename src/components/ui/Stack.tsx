@@ -29,7 +29,7 @@ export const Row = ({ gap = 'sm', wrap, spread, top, style, ...rest }: RowProps)
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', alignContent: 'center' },
   spread: { justifyContent: 'space-between' },
   top: { alignItems: 'flex-start' },
 });

@@ -40,6 +40,7 @@ export function CaseView({ record, pending, onBack, onReviewed }: Props) {
   const today = useToday();
   const capture = useCapture(record);
   const [isCheckingIn, setIsCheckingIn] = useState(false);
+  const [isNumberInView, setIsNumberInView] = useState(true);
   const scroll = useRef<ScrollView>(null);
   const heightAbovePhotos = useRef(0);
   // The first paint holds only what fits on a phone's screen.
@@ -61,10 +62,14 @@ export function CaseView({ record, pending, onBack, onReviewed }: Props) {
 
   return (
     <Page>
-      <PageHeader title={t('caseDetail.title')} onBack={onBack}>
+      <PageHeader title={isNumberInView ? t('caseDetail.title') : record.caseNo} onBack={onBack}>
         <ReportButton record={record} pending={pending} />
       </PageHeader>
-      <PageScroll ref={scroll}>
+      <PageScroll
+        ref={scroll}
+        scrollEventThrottle={100}
+        onScroll={event => setIsNumberInView(event.nativeEvent.contentOffset.y < space.xxl)}
+      >
         <Column
           gap="md"
           onLayout={event => (heightAbovePhotos.current = event.nativeEvent.layout.height)}

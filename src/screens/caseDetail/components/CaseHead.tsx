@@ -23,7 +23,7 @@ function Contact({ label, name, phone }: { label: string; name: string; phone: s
   const number = firstPhoneNumber(phone);
   return name || phone ? (
     <Row spread>
-      <Fact label={label} value={[name, phone].filter(Boolean).join(' · ')} />
+      <Fact label={label} value={[name, phone].filter(Boolean).join('\n')} />
       {number ? (
         <IconButton
           icon="phone"

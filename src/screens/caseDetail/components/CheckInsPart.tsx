@@ -29,9 +29,10 @@ export function CheckInsPart({
           <IconTile icon="mapPin" tone={lat === null ? 'grey' : 'green'} />
           <Column grow>
             <Row wrap>
-              <AppText>{`${formatDayAndTime(t, checkIn.arrivedAt, today)} · ${checkIn.userName}`}</AppText>
+              <AppText>{formatDayAndTime(t, checkIn.arrivedAt, today)}</AppText>
               <QueueTag entry={entryAbout(pending, id)} />
             </Row>
+            <AppText variant="meta">{checkIn.userName}</AppText>
             <AppText selectable variant="meta" color={checkIn.lowAccuracy ? 'queued' : 'secondary'}>
               {lat === null || lng === null
                 ? t('checkIn.notRecorded')

@@ -26,11 +26,9 @@ export function AgendaCard({ agenda, today }: Pick<Overview, 'agenda'> & { today
                 icon={visitAt ? 'mapPin' : 'calendarClock'}
                 tone={visitAt ? 'blue' : 'amber'}
                 label={
-                  visitAt
-                    ? t('office.visitRow', { time: hongKongTime(visitAt), caseNo })
-                    : t('office.dueRow', { caseNo })
+                  visitAt ? t('office.visitRow', { time: hongKongTime(visitAt) }) : t('cases.due')
                 }
-                detail={`${assigneeName ?? t('cases.nobody')} · ${siteAddress}`}
+                detail={`${caseNo} · ${assigneeName ?? t('cases.nobody')}\n${siteAddress}`}
                 onPress={() => goTo.screen('Case', { caseId })}
               />
             )}

@@ -46,7 +46,7 @@ export function NeedsAttention({ overview, today }: { overview: Overview; today:
 const styles = StyleSheet.create({
   count: {
     flexGrow: 1,
-    minWidth: '47%',
+    minWidth: '48.3%',
     flexDirection: 'row',
     alignItems: 'center',
     padding: space.md,

@@ -1,0 +1,17 @@
+import { createScratchDatabase } from '../../../dev/postgres';
+import { connect } from '../../../server/db/connection';
+import { launchServer } from '../../support/installation';
+
+/** The built server in a process of its own, on a throw-away database. */
+export async function startProductionServer(folder) {
+  const database = await createScratchDatabase();
+  const settings = { DATABASE_URL: database.url, MEDIA_DIR: database.name, PORT: '0' };
+  const { url, stop } = await launchServer(folder, settings);
+  const db = await connect(database.url);
+  return {
+    url,
+    now: Date.now,
+    services: { db },
+    stop: () => Promise.all([stop('SIGKILL'), db.destroy()]).then(database.drop),
+  };
+}
