@@ -1,4 +1,5 @@
 import '../web/page.css';
+import '../web/spaceBar';
 import './panel/workbench.css';
 import { useSyncExternalStore } from 'react';
 import { createRoot } from 'react-dom/client';

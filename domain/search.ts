@@ -1,3 +1,4 @@
+import { withArabicNumerals } from './chineseNumerals';
 import type { CaseFields } from './schemas/caseInput';
 
 // Pairs that Hong Kong addresses write either way. The first folds to the second.
@@ -34,6 +35,8 @@ type Searchable = Pick<CaseFields & { caseNo: string }, (typeof SEARCHED_FIELDS)
 export const searchTextOf = (record: Searchable): string =>
   SEARCHED_FIELDS.map(field => foldForSearch(record[field]))
     .filter(Boolean)
+    // Both forms, so that a number is still found while only half of it has been typed.
+    .flatMap(text => [...new Set([text, withArabicNumerals(text)])])
     .join(' ');
 
 const COUNTRY_CODE = /^\s*(\(?\+852\)?|\(852\))(?=[\s-]*\d)|^\s*852(?=[\s-]*\d{4}[\s-]*\d{4}\s*$)/;
@@ -44,7 +47,12 @@ const UNMATCHABLE = '--';
 /** The words that must all appear, in any order. A blank query has none. */
 export function searchWordsOf(query: string): string[] {
   const typed = query.normalize('NFKC').replace(COUNTRY_CODE, '');
-  const words = new Set(typed.split(/[\s,、;]+/).map(foldForSearch));
+  const words = new Set(
+    typed
+      .split(/[\s,、;]+/)
+      .map(foldForSearch)
+      .map(withArabicNumerals),
+  );
   words.delete('');
   return words.size === 0 && typed.trim() !== '' ? [UNMATCHABLE] : [...words];
 }

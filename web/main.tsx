@@ -1,5 +1,6 @@
 import './noEval';
 import './page.css';
+import './spaceBar';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import type { Device } from '../src/device';

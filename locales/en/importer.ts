@@ -12,6 +12,8 @@ export const importer = {
   defaultDueDate: 'Due date for rows without one',
   columns: 'Columns',
   column: 'Column {{letter}}',
+  headings: 'Headings',
+  noHeadings: 'The list has none',
   matched: 'Matched',
   notUsed: 'Not used',
   changeMatching: 'Change the matching',

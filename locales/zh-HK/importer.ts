@@ -15,6 +15,8 @@ export const importer: Translation<typeof english> = {
   defaultDueDate: '沒有到期日的資料一律使用',
   columns: '欄位',
   column: '{{letter}} 欄',
+  headings: '標題行',
+  noHeadings: '清單沒有標題',
   matched: '已配對',
   notUsed: '不使用',
   changeMatching: '修改配對',

@@ -127,7 +127,8 @@ test('an import can be re-decoded, re-matched, dated and pasted, and never doubl
   const big5 = Buffer.concat([Buffer.from('Whereabouts\n'), Buffer.from('b260a4f496f5', 'hex')]);
   await app.choose('Choose an Excel or CSV file', csv(big5));
   await app.radio('Big5 (Hong Kong)').click();
-  await app.page.getByRole('combobox').selectOption('Site address');
+  await app.field('Headings').selectOption('Line 1');
+  await app.field('Whereabouts').selectOption('Site address');
   await app.field('Due date for rows without one').fill('2099-03-01');
   await app.tap('Import 1 case');
   await expect(app.row('深水埗')).toBeVisible();

@@ -2,6 +2,11 @@ import { expect, test } from './support/fixtures';
 
 const SHUTTER_AND_CONFIRM = 2;
 
+function isWithinReach(control) {
+  const { x, y, width, height } = control.getBoundingClientRect();
+  return control.contains(control.ownerDocument.elementFromPoint(x + width / 2, y + height / 2));
+}
+
 /** Counts as a technician would. Scrolling to a control is a drag, and so a tap. */
 function countTaps(app) {
   const counter = {
@@ -9,7 +14,7 @@ function countTaps(app) {
     async tap(...names) {
       for (const name of names) {
         await expect(app.button(name)).toBeEnabled();
-        await expect(app.button(name)).toBeInViewport({ ratio: 0.9 });
+        await expect.poll(() => app.button(name).evaluate(isWithinReach)).toBe(true);
         await app.tap(name);
         counter.total += 1;
       }
@@ -17,6 +22,11 @@ function countTaps(app) {
     async scrollTo(name) {
       await app.button(name).evaluate(control => control.scrollIntoView());
       counter.total += 1;
+    },
+    async checkIn() {
+      await counter.tap(/^C-/, 'Check in', 'Confirm');
+      // The page moves on to the photos and items by itself.
+      await expect.poll(() => app.button('Write findings').evaluate(isWithinReach)).toBe(true);
     },
     async shoot(button) {
       await counter.tap(button);
@@ -43,7 +53,7 @@ for (const [name, limit, readings] of [
   test(`${name} takes at most ${limit} taps`, async ({ firm, open }) => {
     const record = await firm.caseIn('assigned');
     const taps = countTaps(await open.phone(firm.tech));
-    await taps.tap(/^C-/, 'Check in', 'Confirm');
+    await taps.checkIn();
     await taps.shoot('Camera');
     await taps.tap('Save', 'Inspected today', 'Bathroom', 'Ceiling');
     for (const value of readings) {
@@ -69,7 +79,7 @@ test('30 photos, 8 marked, 6 readings and 2 locations take at most 123 taps', as
 }) => {
   const record = await firm.caseIn('assigned');
   const taps = countTaps(await open.phone(firm.tech));
-  await taps.tap(/^C-/, 'Check in', 'Confirm');
+  await taps.checkIn();
   for (let photo = 0; photo < 30; photo += 1) {
     await taps.shoot(photo === 0 ? 'Camera' : 'Save and next');
     if (photo < 8) await taps.mark();

@@ -7,12 +7,17 @@ import {
 } from '../../../../domain/schemas/spreadsheet';
 import { Button, Fact, GlassCard, PickerField } from '../../../components/ui';
 
+const HEADING_LINES_OFFERED = 10;
+
 interface Props {
   columns: ImportColumn[];
+  /** 0 when the list has no headings. */
+  headingLine: number;
+  onHeadingLine: (line: number) => void;
   onMatch: (column: ImportColumn, field: ImportField | null) => void;
 }
 
-export function ColumnMatching({ columns, onMatch }: Props) {
+export function ColumnMatching({ columns, headingLine, onHeadingLine, onMatch }: Props) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(!columns.some(each => each.field === 'siteAddress'));
   const nameOf = ({ heading, letter }: ImportColumn) => heading || t('importer.column', { letter });
@@ -29,6 +34,20 @@ export function ColumnMatching({ columns, onMatch }: Props) {
 
   return (
     <GlassCard title={t('importer.columns')}>
+      {isEditing ? (
+        <PickerField
+          label={t('importer.headings')}
+          value={String(headingLine)}
+          choices={Array.from(
+            { length: Math.max(headingLine, HEADING_LINES_OFFERED) + 1 },
+            (_, line) => ({
+              value: String(line),
+              label: line === 0 ? t('importer.noHeadings') : t('importer.line', { line }),
+            }),
+          )}
+          onChange={line => onHeadingLine(Number(line))}
+        />
+      ) : null}
       {isEditing ? (
         columns.map(column => (
           <PickerField

@@ -100,6 +100,8 @@ export function ImportPreview({ file, title, onBack }: Source & { onBack: () => 
         {data && data.columns.length > 0 ? (
           <ColumnMatching
             columns={data.columns}
+            headingLine={data.headingLine}
+            onHeadingLine={headingLine => setOptions({ ...options, headingLine })}
             onMatch={({ index }, field) =>
               setOptions({ ...options, columns: { ...options.columns, [index]: field } })
             }

@@ -86,11 +86,15 @@ export function Annotator({ record, size, uri, saved, onSave, onNext }: Props) {
             disabled={!editor.hasChanges}
             onPress={editor.undo}
           />
-          <DarkButton
-            label={t('common.clear')}
-            disabled={editor.marks.length === 0}
-            onPress={editor.clear}
-          />
+          {editor.selected < 0 ? (
+            <DarkButton
+              label={t('common.clear')}
+              disabled={editor.marks.length === 0}
+              onPress={editor.clear}
+            />
+          ) : (
+            <DarkButton label={t('photos.deleteMark')} onPress={editor.deleteSelected} />
+          )}
         </Row>
       </DarkBar>
       <AppText centered numberOfLines={2} variant="meta" color="edge" style={pageStyles.column}>

@@ -38,16 +38,7 @@ export function MarkTools({ editor, onCaption }: { editor: MarkEditor; onCaption
             </Tappable>
           ))}
         </Row>
-        {editor.selected < 0 ? (
-          <Button variant="link" icon="pencil" label={t('fields.caption')} onPress={onCaption} />
-        ) : (
-          <Button
-            variant="link"
-            icon="trash"
-            label={t('photos.deleteMark')}
-            onPress={editor.deleteSelected}
-          />
-        )}
+        <Button variant="link" icon="pencil" label={t('fields.caption')} onPress={onCaption} />
       </Row>
     </>
   );
