@@ -3,11 +3,13 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { phoneRules } from './scripts/native/lintRules.mjs';
 
 export default defineConfig(
   globalIgnores(['android', 'ios', 'dist', '.dev', 'test-results', 'vendor']),
   js.configs.recommended,
   typescript.configs.strict,
+  phoneRules,
   {
     languageOptions: { globals: globals.node },
     rules: {
