@@ -4,10 +4,21 @@ import { v4 as newId } from 'uuid';
 import type { FileStore } from '../files';
 import { pathOfUri, uriOfPath } from './fileUris';
 
+const PIECE_BYTES = 512 * 1024;
+
 const locate = (path: string) => `${fs.DocumentDirectoryPath}/${path}`;
 
 async function unlink(absolutePath: string) {
   if (await fs.exists(absolutePath)) await fs.unlink(absolutePath);
+}
+
+/** Bytes reach the library as text. Encoding a whole ZIP of photos at once would freeze the screen. */
+async function writeInPieces(absolutePath: string, bytes: Uint8Array<ArrayBuffer>) {
+  await fs.writeFile(absolutePath, '');
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    const piece = bytes.subarray(start, start + PIECE_BYTES);
+    await fs.appendFile(absolutePath, toBase64(piece), 'base64');
+  }
 }
 
 /** Fills a scratch file and then renames it, so that a kill never leaves half a file at `path`. */
@@ -38,7 +49,7 @@ export async function makeFolder(folder: string): Promise<string> {
 
 export const files: FileStore = {
   adopt: (uri, path) => place(path, scratch => fs.copyFile(pathOfUri(uri), scratch)),
-  write: (path, bytes) => place(path, scratch => fs.writeFile(scratch, toBase64(bytes), 'base64')),
+  write: (path, bytes) => place(path, scratch => writeInPieces(scratch, bytes)),
   copy: (from, to) => place(to, scratch => fs.copyFile(locate(from), scratch)),
   async sizeOf(path) {
     return (await fs.exists(locate(path))) ? (await fs.stat(locate(path))).size : null;
