@@ -1,7 +1,7 @@
 import { basename, dirname, parse } from 'node:path';
 import { FONT_FAMILY, typeStyles } from '../../src/theme';
 import { ANDROID_SOURCES, LINK_SCHEME } from './identity';
-import type { Problems, Project } from './projectFiles';
+import type { Problems, Project } from './projectFiles.mjs';
 
 export const ANDROID_MANIFEST = `${ANDROID_SOURCES}/AndroidManifest.xml`;
 const RESOURCES = `${ANDROID_SOURCES}/res`;

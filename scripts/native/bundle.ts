@@ -1,5 +1,5 @@
 import { relative, resolve } from 'node:path';
-import type { Problems } from './projectFiles';
+import type { Problems } from './projectFiles.mjs';
 
 const NEVER_ON_A_PHONE =
   /^(bench|dev|scripts|server|test|web)\/|^(?!node_modules\/).*\.test\.tsx?$/;

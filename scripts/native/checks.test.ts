@@ -14,7 +14,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { bundleProblems } from './bundle';
 import { autolinkingProblems, codegenProblems } from './libraries';
 import { PROJECT_CHECKS, problemsFrom } from './projectChecks';
-import { openProject } from './projectFiles';
+import { openProject } from './projectFiles.mjs';
 
 const MAIN = 'android/app/src/main';
 const MANIFEST = `${MAIN}/AndroidManifest.xml`;

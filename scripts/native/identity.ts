@@ -1,4 +1,4 @@
-import type { Problems, Project } from './projectFiles';
+import type { Problems, Project } from './projectFiles.mjs';
 
 export const LINK_SCHEME = 'tidemark';
 export const ANDROID_SOURCES = 'android/app/src/main';

@@ -1,6 +1,6 @@
 import { dirname } from 'node:path';
 import { IOS_SOURCES, LINK_SCHEME } from './identity';
-import type { Problems, Project } from './projectFiles';
+import type { Problems, Project } from './projectFiles.mjs';
 
 const IMAGES = `${IOS_SOURCES}/Images.xcassets`;
 const PERMISSION_HANDLERS = ['Camera', 'LocationWhenInUse'];

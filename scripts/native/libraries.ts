@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { ANDROID_MANIFEST } from './android';
-import type { Problems, Project } from './projectFiles';
+import type { Problems, Project } from './projectFiles.mjs';
 
 /** What `react-native config` prints, and both builds read. */
 export interface Autolinking {

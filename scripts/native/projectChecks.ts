@@ -2,7 +2,7 @@ import { androidProblems } from './android';
 import { identityProblems } from './identity';
 import { iosProblems } from './ios';
 import { libraryPermissionProblems, patchProblems } from './libraries';
-import type { Problems, Project } from './projectFiles';
+import type { Problems, Project } from './projectFiles.mjs';
 import { xcodeProjectProblems } from './xcodeProject';
 
 /** The checks that only read files. */

@@ -31,12 +31,12 @@ export function openProject(root: string) {
       readdirSync(resolve(root, folder), { recursive: true, withFileTypes: true })
         .filter(entry => entry.isFile() && !entry.name.startsWith('.'))
         .map(entry => relative(root, join(entry.parentPath, entry.name))),
-    json: <Shape>(path: string) => parsed<Shape>(path, JSON.parse),
+    json: <Shape,>(path: string) => parsed<Shape>(path, JSON.parse),
     elements: (path: string, tag = '*') =>
       parsed<Element[]>(path, xml => [...parseXml(xml).getElementsByTagName(tag)]),
     // On its own, the plist parser forgives XML that Xcode refuses.
-    plist: <Shape>(path: string) => parsed<Shape>(path, xml => parseXml(xml) && parsePlist(xml)),
-    xcodeProject: <Shape>(path: string) => parsed<Shape>(path, parseOpenStep),
+    plist: <Shape,>(path: string) => parsed<Shape>(path, xml => parseXml(xml) && parsePlist(xml)),
+    xcodeProject: <Shape,>(path: string) => parsed<Shape>(path, parseOpenStep),
     strings: (path: string) =>
       parsed<Record<string, string>>(path, pairs => parseOpenStep(`{${pairs}}`)),
   };

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { IOS_SOURCES } from './identity';
-import type { Problems, Project } from './projectFiles';
+import type { Problems, Project } from './projectFiles.mjs';
 
 const XCODE_PROJECT = 'ios/Tidemark.xcodeproj';
 const OBJECT_ID = /\b[0-9A-F]{24}\b/g;
