@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useAlertPages } from '../api/alerts/hooks';
 import { guardScreen } from '../components/CrashBoundary';
 import { useIsDesk } from '../components/ui';
 import { useIsAdmin } from '../hooks/contexts';
@@ -15,6 +16,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function Tabs() {
   const isAdmin = useIsAdmin();
   const isDesk = useIsDesk();
+  // Loaded before its tab is opened, so that the list is there with no signal.
+  useAlertPages(false);
   return (
     <Tab.Navigator
       backBehavior="history"

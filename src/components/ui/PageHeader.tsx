@@ -16,7 +16,7 @@ interface Props {
 /** The large title at the top of a tab's scrolling content. */
 export const TabTitle = ({ title, children }: Props) => (
   <Row wrap spread style={styles.header}>
-    <AppText role="heading" variant="title">
+    <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
       {title}
     </AppText>
     <Row>{children}</Row>
@@ -29,7 +29,7 @@ export function PageHeader({ title, onBack, children }: Props & { onBack?: () =>
     <Row gap="md" style={[pageStyles.column, styles.header]}>
       {onBack ? <IconButton icon="arrowLeft" label={t('common.back')} onPress={onBack} /> : null}
       <Column grow>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
       </Column>

@@ -27,6 +27,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: 9,
     paddingVertical: 3,
-    borderRadius: radii.full,
+    borderRadius: radii.button,
   },
 });

@@ -8,7 +8,7 @@ import { describeCode } from '../../api/failure';
 import { FailureStrip } from '../../components/FailureNotices';
 import { FormInput } from '../../components/form/fields';
 import { useSubmit } from '../../components/form/useSubmit';
-import { AppText, BrandMark, Button, Row, Strip } from '../../components/ui';
+import { AppText, BrandMark, Button, Strip } from '../../components/ui';
 import { useAppState, useDevice, useRuntime } from '../../hooks/contexts';
 import { AuthPage } from './components/AuthPage';
 import { PasswordInput } from './components/PasswordInput';
@@ -34,12 +34,12 @@ export function SignInScreen() {
   return (
     <AuthPage
       emblem={
-        <Row gap="md">
-          <BrandMark size={48} />
-          <AppText variant="title" color="brand">
+        <>
+          <BrandMark size={56} />
+          <AppText variant="heading" color="brand">
             {t('common.appName')}
           </AppText>
-        </Row>
+        </>
       }
       title={t('auth.welcome')}
       subtitle={t('auth.signInLead')}

@@ -70,7 +70,7 @@ export function CheckInForm({ record, onDone }: { record: Case; onDone: () => vo
     <>
       <Column gap="xs">
         <AppText variant="strong">{`${record.caseNo} · ${formatMoment(t, now(), 'weekday')}`}</AppText>
-        <AppText>{record.siteAddress}</AppText>
+        <AppText numberOfLines={4}>{record.siteAddress}</AppText>
       </Column>
       <SwitchRow
         icon="mapPin"

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { MARK_INK } from '../../../../domain/marks';
 import { MARK_COLORS } from '../../../../domain/schemas/photo';
 import { Button, ChoiceCards, Row, Tappable } from '../../../components/ui';
-import { colors, radii, TOUCH } from '../../../theme';
+import { colors, radii, space, TOUCH } from '../../../theme';
 import type { MarkEditor } from '../useMarkEditor';
 
 const TOOLS = [
@@ -16,7 +16,7 @@ const TOOLS = [
 export function MarkTools({ editor, onCaption }: { editor: MarkEditor; onCaption: () => void }) {
   const { t } = useTranslation();
   return (
-    <>
+    <ScrollView style={styles.tools} contentContainerStyle={styles.content}>
       <ChoiceCards
         label={t('photos.tool')}
         value={editor.tool}
@@ -40,11 +40,14 @@ export function MarkTools({ editor, onCaption }: { editor: MarkEditor; onCaption
         </Row>
         <Button variant="link" icon="pencil" label={t('fields.caption')} onPress={onCaption} />
       </Row>
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // With very large text the tools scroll, rather than squeeze the photo out.
+  tools: { maxHeight: 140, flexGrow: 0 },
+  content: { gap: space.sm },
   ring: {
     width: TOUCH,
     height: TOUCH,

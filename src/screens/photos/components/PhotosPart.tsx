@@ -33,7 +33,7 @@ const Cell = memo(function Cell({ photo, label, entry, onOpen }: CellProps) {
       <Thumbnail photo={photo} />
       {entry ? (
         <View style={gridStyles.badge}>
-          <QueueTag entry={entry} />
+          <QueueTag compact entry={entry} />
         </View>
       ) : null}
     </Tappable>

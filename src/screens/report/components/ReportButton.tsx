@@ -20,6 +20,7 @@ function ReportOptions({ record, pending, onDone }: WorkingCase & { onDone: () =
   };
   const photos = {
     url: `${url}/photos.zip`,
+    params: { lang },
     name: `${record.caseNo}-photos.zip`,
     type: 'application/zip',
   };
