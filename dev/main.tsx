@@ -5,6 +5,7 @@ import { useSyncExternalStore } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import type { Device } from '../src/device';
+import { runtimeOf } from '../src/runtime';
 import { browserDevice } from '../web/device/browserDevice';
 import { followApp } from '../web/followApp';
 import { FakePushGateway } from './FakePushGateway';
@@ -35,8 +36,8 @@ const device: Device = {
   },
 };
 
-// For tests and the console, since a narrow window hides the panel.
-Object.assign(window, { setStandIns });
+// For tests, benchmarks and the console. A narrow window hides the panel.
+Object.assign(window, { setStandIns, runtime: runtimeOf(device) });
 if (location.search === '?desk') setStandIns({ layout: 'desk' });
 
 const app = <App device={device} />;

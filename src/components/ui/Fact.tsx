@@ -6,10 +6,12 @@ interface Props {
   label: string;
   value: string;
   color?: ColorName;
+  /** Leaves room for any date, so that the next fact lines up from card to card. */
+  wide?: boolean;
 }
 
-export const Fact = ({ label, value, color }: Props) => (
-  <View style={styles.fact}>
+export const Fact = ({ label, value, color, wide }: Props) => (
+  <View style={[styles.fact, wide && styles.wide]}>
     <AppText variant="meta" color="secondary">
       {label}
     </AppText>
@@ -17,4 +19,7 @@ export const Fact = ({ label, value, color }: Props) => (
   </View>
 );
 
-const styles = StyleSheet.create({ fact: { flexShrink: 1, minWidth: '22%' } });
+const styles = StyleSheet.create({
+  fact: { flexShrink: 1, minWidth: '20%' },
+  wide: { minWidth: '33%' },
+});

@@ -1,4 +1,5 @@
 import { useBestPhotoUri } from '../../api/photos/hooks';
+import { changedFields } from '../../components/form/changedFields';
 import { useWorkspace } from '../../hooks/contexts';
 import type { ScreenProps } from '../../navigation/routes';
 import { Annotator } from './components/Annotator';
@@ -26,7 +27,10 @@ function Remarker({
       saved={photo}
       onSave={annotation =>
         work.save(record, updatedAt => [
-          { op: 'editPhoto', payload: { id: photo.id, ...annotation, updatedAt } },
+          {
+            op: 'editPhoto',
+            payload: { id: photo.id, ...changedFields(photo, annotation), updatedAt },
+          },
         ])
       }
       onNext={next && showNext}

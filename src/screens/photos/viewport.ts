@@ -30,6 +30,13 @@ export function place(photo: Size, frame: Size, { zoom, centre }: Viewport): Pla
   };
 }
 
+export const visiblePart = (placed: Placement, frame: Size): Placement => ({
+  left: Math.max(0, placed.left),
+  top: Math.max(0, placed.top),
+  width: Math.min(frame.width, placed.width),
+  height: Math.min(frame.height, placed.height),
+});
+
 /** A touch on the frame, as fractions of the photo. */
 export const pointOnPhoto = (touch: Point, placed: Placement): Point => ({
   x: (touch.x - placed.left) / placed.width,

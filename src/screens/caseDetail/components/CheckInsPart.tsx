@@ -5,6 +5,7 @@ import { AppText, Column, IconTile, Row } from '../../../components/ui';
 import { accuracyText } from '../locationText';
 import { entryAbout } from '../pending';
 import { CasePart, type PartProps } from './CasePart';
+import { NoAccessChip } from './NoAccessChip';
 
 export function CheckInsPart({
   record,
@@ -41,6 +42,7 @@ export function CheckInsPart({
           </Column>
         </Row>
       ))}
+      {canEdit ? <NoAccessChip record={record} /> : null}
     </CasePart>
   );
 }

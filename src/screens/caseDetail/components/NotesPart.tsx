@@ -9,46 +9,26 @@ import { useSharedChange } from '../../../api/cases/hooks';
 import { TextPrompt } from '../../../components/form/TextPrompt';
 import { QueueTag } from '../../../components/QueueTag';
 import { Sheet } from '../../../components/Sheet';
-import {
-  AppText,
-  Chip,
-  ChipRow,
-  Column,
-  InitialsTile,
-  Pill,
-  Row,
-  useToast,
-} from '../../../components/ui';
+import { AppText, Column, InitialsTile, Pill, Row } from '../../../components/ui';
 import { useUser } from '../../../hooks/contexts';
-import { useAction } from '../../../hooks/useAction';
 import { entryAbout } from '../pending';
 import { CasePart, type PartProps } from './CasePart';
 
 const noteText = noteInputSchema.shape.text.unwrap().min(1, problem('required'));
 
-export function NotesPart({ record, pending, today, canEdit }: PartProps) {
+export function NotesPart({ record, pending, today }: PartProps) {
   const { t } = useTranslation();
-  const toast = useToast();
   const change = useSharedChange(record);
   const canAdd = isOffered(record, 'addNote', useUser());
   const [draftId, setDraftId] = useState<string>();
   const close = () => setDraftId(undefined);
-  const [reportNoAccess] = useAction(async () => {
-    await change('addNote', { id: newId(), kind: 'no_access', text: '' });
-    toast({ text: t('notes.noAccessSaved') });
-  });
 
   return (
     <CasePart
       title={t('notes.title')}
       action={canAdd && { label: t('notes.add'), icon: 'plus', onPress: () => setDraftId(newId()) }}
-      emptyText={record.notes.length === 0 && !canEdit && t('notes.none')}
+      emptyText={record.notes.length === 0 && t('notes.none')}
     >
-      {canEdit ? (
-        <ChipRow>
-          <Chip icon="doorClosed" label={t('notes.noAccess')} onPress={reportNoAccess} />
-        </ChipRow>
-      ) : null}
       {[...record.notes].reverse().map(note => (
         <Row key={note.id} top gap="md">
           <InitialsTile name={note.authorName} size={40} />

@@ -62,7 +62,7 @@ export const CaseCard = memo(function CaseCard({ row, today, isOpen, isTicked, o
       ) : null}
       <Hairline />
       <Row wrap top gap="md">
-        <Fact label={t('cases.due')} value={formatDay(t, row.dueDate, today)} />
+        <Fact wide label={t('cases.due')} value={formatDay(t, row.dueDate, today)} />
         <Fact label={t('cases.progress')} value={`${row.progress}%`} />
         {isAdmin ? (
           <Fact label={t('cases.assignee')} value={row.assigneeName ?? t('cases.nobody')} />

@@ -19,7 +19,7 @@ export function AgendaCard({ agenda, today }: Pick<Overview, 'agenda'> & { today
             </AppText>
             <Pill tone="grey" label={String(total)} />
           </Row>
-          <FoldedList rows={rows} first={3}>
+          <FoldedList rows={rows} first={4}>
             {({ caseId, caseNo, siteAddress, assigneeName, visitAt }) => (
               <MenuRow
                 key={`${caseId} ${visitAt}`}

@@ -7,7 +7,7 @@ import type { Mark } from '../../../../domain/schemas/photo';
 import { IconButton, Row } from '../../../components/ui';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { space } from '../../../theme';
-import { MAX_ZOOM, pin, place, pointOnPhoto, WHOLE_PHOTO } from '../viewport';
+import { MAX_ZOOM, pin, place, pointOnPhoto, visiblePart, WHOLE_PHOTO } from '../viewport';
 import { MarkLayer } from './MarkLayer';
 
 /** What one finger's drag does. Points are fractions of the photo. */
@@ -80,7 +80,8 @@ function Canvas({
   const middle = { x: frame.width / 2, y: frame.height / 2 };
   const zoomBy = (factor: number) => () =>
     setViewport(pin(photo, frame, pointOnPhoto(middle, placed), middle, viewport.zoom * factor));
-  const viewBox = [-placed.left, -placed.top, frame.width, frame.height]
+  const seen = visiblePart(placed, frame);
+  const viewBox = [seen.left - placed.left, seen.top - placed.top, seen.width, seen.height]
     .map(length => (length * photo.width) / placed.width)
     .join(' ');
 
@@ -93,7 +94,9 @@ function Canvas({
               <Image aria-hidden source={{ uri }} resizeMethod="scale" style={styles.stage} />
             ) : null}
           </View>
-          <MarkLayer marks={preview ?? marks} {...{ photo, viewBox, selected }} />
+          <View style={[styles.photo, seen]}>
+            <MarkLayer marks={preview ?? marks} {...{ photo, viewBox, selected }} />
+          </View>
         </View>
       </GestureDetector>
       <Row style={styles.zoom}>
