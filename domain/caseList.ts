@@ -7,13 +7,16 @@ import type { CaseView } from './schemas/caseFilter';
 export const formatCaseNo = (year: number, serial: number): string =>
   `C-${year}-${String(serial).padStart(4, '0')}`;
 
-/** By section, then urgent first, then due date, then number (9999 before 10000). */
+/** A case's number as one integer, so that 9999 comes before 10000. The database keeps the same. */
+export const serialOf = ({ caseNo }: Pick<CaseSummary, 'caseNo'>): number =>
+  Number(caseNo.slice(2, 6)) * 1e9 + Number(caseNo.slice(7));
+
+/** By section, then urgent first, then due date, then number. */
 export const inListOrder = by<CaseSummary>(
   row => CASE_STATUSES.indexOf(row.status),
   row => (row.urgent ? 0 : 1),
   row => row.dueDate,
-  row => row.caseNo.slice(0, 6),
-  row => Number(row.caseNo.slice(7)),
+  serialOf,
 );
 
 export const IS_IN_VIEW: Record<CaseView, (row: CaseSummary, today: string) => boolean> = {

@@ -36,5 +36,7 @@ export const caseListQuerySchema = z.object({
   ...pageSchema.shape,
   /** `last_closed` lists closed cases only, newest first. */
   sort: optionalParameter(z.enum(['list', 'last_closed'])),
+  /** `false` spares the first page its counts. */
+  counts: optionalParameter(z.stringbool()),
 });
 export type CaseListQuery = z.infer<typeof caseListQuerySchema>;

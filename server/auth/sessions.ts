@@ -1,9 +1,10 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { DAY, HOUR, toInstant } from '../../domain/dates';
 import { Refusal } from '../../domain/errors';
-import type { User } from '../../domain/schemas/user';
+import { userSchema, type User } from '../../domain/schemas/user';
+import { selectList } from '../cases/columns';
 import type { Database } from '../db/connection';
-import { USER_COLUMNS } from '../users/columns';
+import { queryJson } from '../db/queryJson';
 
 const ACCESS_LIFETIME = HOUR;
 const REFRESH_LIFETIME = 90 * DAY;
@@ -16,20 +17,26 @@ export interface Session {
 const newToken = () => randomBytes(32).toString('base64url');
 const hashOf = (token: string) => hash('sha256', token, 'buffer');
 
-const selectSessions = (db: Database) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([...USER_COLUMNS, 'sessions.id as sessionId', 'sessions.endedAt']);
+type SessionRow = User & { sessionId: string; hasEnded: boolean; expiresAt: string };
 
-type SessionRow = User & { sessionId: string; endedAt: string | null; expiresAt: string };
+const selectSession = (expiring: 'sessions' | 'access_tokens') => `
+  select ${selectList('users', userSchema.keyof().options)}, ${selectList(expiring, ['expiresAt'])},
+    sessions.id as "sessionId", "endedAt" is not null as "hasEnded"
+  from sessions join users on users.id = "userId"`;
+
+const findByAccessHash = queryJson<SessionRow>(`${selectSession('access_tokens')}
+  join access_tokens on "sessionId" = sessions.id where hash = $1`);
+
+const findByRefreshHash = queryJson<SessionRow>(
+  `${selectSession('sessions')} where "refreshHash" = $1`,
+);
 
 function toLiveSession(row: SessionRow | undefined, now: number): Session {
   if (!row) throw new Refusal('session_expired');
-  const { sessionId, endedAt, expiresAt, ...user } = row;
+  const { sessionId, hasEnded, expiresAt, ...user } = row;
   // Checked first, so that the phone can tell its user why they were signed out.
   if (!user.active) throw new Refusal('account_disabled');
-  if (endedAt !== null || expiresAt <= toInstant(now)) throw new Refusal('session_expired');
+  if (hasEnded || expiresAt <= toInstant(now)) throw new Refusal('session_expired');
   return { id: sessionId, user };
 }
 
@@ -38,12 +45,7 @@ export async function sessionForAccessToken(
   token: string,
   now: number,
 ): Promise<Session> {
-  const row = await selectSessions(db)
-    .innerJoin('access_tokens', 'access_tokens.sessionId', 'sessions.id')
-    .select('access_tokens.expiresAt')
-    .where('access_tokens.hash', '=', hashOf(token))
-    .executeTakeFirst();
-  return toLiveSession(row, now);
+  return toLiveSession(await findByAccessHash(db, hashOf(token)), now);
 }
 
 async function issueAccessToken(db: Database, sessionId: string, now: number) {
@@ -68,11 +70,7 @@ export async function startSession(db: Database, userId: string, now: number) {
 
 /** The refresh token does not rotate: a lost reply would lock its user out. */
 export async function refreshSession(db: Database, token: string, now: number): Promise<string> {
-  const row = await selectSessions(db)
-    .select('sessions.expiresAt')
-    .where('refreshHash', '=', hashOf(token))
-    .executeTakeFirst();
-  const { id } = toLiveSession(row, now);
+  const { id } = toLiveSession(await findByRefreshHash(db, hashOf(token)), now);
   await db
     .updateTable('sessions')
     .set({ expiresAt: toInstant(now + REFRESH_LIFETIME) })

@@ -3,6 +3,7 @@ import { assertMayChange, mayRead } from '../../domain/access';
 import { applyChange } from '../../domain/changes/applyChange';
 import type { ChangeContext } from '../../domain/changes/effect';
 import { toInstant } from '../../domain/dates';
+import { Refusal } from '../../domain/errors';
 import type { Case } from '../../domain/schemas/case';
 import { subjectOf, type Change, type ChangeOp, type Payloads } from '../../domain/schemas/change';
 import type { Actor } from '../../domain/schemas/user';
@@ -11,8 +12,8 @@ import { claimReceipt, type Writer } from '../db/receipts';
 import type { Services } from '../services';
 import { OFFICE } from '../sync/changeFeed';
 import { holdUser } from '../users/accounts';
-import { lockCase, type StoredCase } from './readCase';
-import { saveChangedCase } from './saveCase';
+import { holdCase, loadCase, lockCase, type StoredCase } from './readCase';
+import { saveChangedCase, saveIfUncontested } from './saveCase';
 
 /** One transaction that changes cases on behalf of one user. */
 export interface CaseWork {
@@ -23,15 +24,26 @@ export interface CaseWork {
   audience: Set<string | null>;
 }
 
+const contextOf = ({ now }: Services, { actor }: Writer): ChangeContext => ({
+  actor,
+  now: toInstant(now()),
+  newId: randomUUID,
+});
+
+const announce = ({ feed }: Services, audience: Iterable<string | null>) =>
+  feed.announce([OFFICE, ...audience].filter(member => member !== null));
+
 export async function workOnCases<Result>(
-  { db, feed, now }: Services,
+  services: Services,
   writer: Writer,
   body: (work: CaseWork) => Promise<Result>,
 ): Promise<Result> {
-  const audience = new Set<string | null>([OFFICE]);
-  const context = () => ({ actor: writer.actor, now: toInstant(now()), newId: randomUUID });
-  const result = await db.transaction().execute(trx => body({ trx, writer, context, audience }));
-  feed.announce([...audience].filter(member => member !== null));
+  const audience = new Set<string | null>();
+  const context = () => contextOf(services, writer);
+  const result = await services.db
+    .transaction()
+    .execute(trx => body({ trx, writer, context, audience }));
+  announce(services, audience);
   return result;
 }
 
@@ -65,18 +77,50 @@ export async function replayOf(work: CaseWork, caseId: string) {
   return { replayed: true as const, case: isVisible ? record : undefined };
 }
 
+const operationOf = (caseId: string, change: Change) =>
+  `${change.op} ${caseId} ${subjectOf(change) ?? ''}`;
+
 export async function applyOnce(
   work: CaseWork,
   caseId: string,
   change: Change,
 ): Promise<{ case?: Case }> {
-  const operation = `${change.op} ${caseId} ${subjectOf(change) ?? ''}`;
-  const isNew = await claimReceipt(work.trx, work.writer, operation);
+  const isNew = await claimReceipt(work.trx, work.writer, operationOf(caseId, change));
   return isNew ? { case: await applyToCase(work, caseId, change) } : replayOf(work, caseId);
 }
 
-export const changeCase = (services: Services, writer: Writer, caseId: string, change: Change) =>
-  workOnCases(services, writer, work => applyOnce(work, caseId, change));
+/** Two round trips in place of six. It gives up on anything but a new change that meets no other. */
+async function tryWithoutLock(services: Services, writer: Writer, caseId: string, change: Change) {
+  const before = await loadCase(services.db, caseId);
+  if (!before) return undefined;
+  try {
+    const outcome = applyChange(before, change, contextOf(services, writer));
+    const receipt = { writer, operation: operationOf(caseId, change) };
+    if (outcome.case === before) return undefined;
+    if (!(await saveIfUncontested(services.db, before, outcome, receipt))) return undefined;
+    announce(services, [before.assigneeId, outcome.case.assigneeId]);
+    return outcome.case;
+  } catch (error) {
+    // What the rules refuse may be a replay, which must succeed.
+    if (error instanceof Refusal) return undefined;
+    throw error;
+  }
+}
+
+export async function changeCase(
+  services: Services,
+  writer: Writer,
+  caseId: string,
+  change: Change,
+): Promise<{ case?: Case }> {
+  const changed = await tryWithoutLock(services, writer, caseId, change);
+  if (changed) return { case: changed };
+  return workOnCases(services, writer, async work => {
+    // The case before the receipt, as `saveIfUncontested` takes them, or a resend could deadlock.
+    await holdCase(work.trx, caseId);
+    return applyOnce(work, caseId, change);
+  });
+}
 
 export const assignmentTo = async (
   { trx }: CaseWork,

@@ -1,4 +1,4 @@
-import { caseSchema } from '../../domain/schemas/case';
+import { caseSchema, caseSummarySchema } from '../../domain/schemas/case';
 import { checkInSchema } from '../../domain/schemas/checkIn';
 import { historyEntrySchema } from '../../domain/schemas/history';
 import { itemSchema } from '../../domain/schemas/item';
@@ -42,6 +42,8 @@ export const CASE_COLUMNS = caseSchema
     'assigneeActive',
   ]).options;
 
+export const SUMMARY_COLUMNS = CASE_COLUMNS.filter(column => column in caseSummarySchema.shape);
+
 export const quoted = (columns: readonly string[], prefix = ''): string =>
   columns.map(column => `${prefix}"${column}"`).join(', ');
 
@@ -57,3 +59,12 @@ export const selectList = (table: string, columns: readonly string[]): string =>
 
 export const ASSIGNEE_COLUMNS = 'users.name as "assigneeName", users.active as "assigneeActive"';
 export const JOIN_ASSIGNEE = 'left join users on users.id = cases."assigneeId"';
+
+/** A select list of a case's children, each collection as a JSON array. */
+export const COLLECTIONS = CHILD_TABLES.map(
+  ({ collection, table, columns, order }) => `
+    (select coalesce(json_agg(child), '[]') from (
+      select ${selectList(table, columns)} from ${table}
+      where ${table}."caseId" = cases.id order by ${table}.${order}, ${table}.id
+    ) child) as "${collection}"`,
+).join(',');

@@ -27,18 +27,11 @@ export const VIEW_CONDITIONS: Record<CaseView, (today: string) => Condition> = {
     sql`${IS_PENDING} and cases."dueDate" between ${today} and ${lastDueSoonDate(today)}`,
 };
 
-function pairsOf(word: string) {
-  const characters = Array.from(word);
-  return characters.slice(1).map((second, index) => `${characters[index]}${second}`);
-}
-
-function* searchConditions(query: string, usesIndex: boolean) {
-  const words = searchWordsOf(query);
-  if (words.length === 0) return;
+function* searchConditions({ q = '' }: CaseFilter) {
   // Folding removes %, _ and \, so a word holds no wildcard.
-  yield sql`"searchText" like all(${words.map(word => `%${word}%`)})`;
-  const pairs = words.flatMap(pairsOf);
-  if (usesIndex && pairs.length > 0) yield sql`pairs("searchText") @> ${pairs}`;
+  const patterns = searchWordsOf(q).map(word => `%${word}%`);
+  // Without `coalesce` the planner expects no match, and sorts every case to find a page's first.
+  if (patterns.length > 0) yield sql`coalesce("searchText" like all(${patterns}), false)`;
 }
 
 export function* assigneeConditions(actor: Actor, { assigneeId }: CaseFilter) {
@@ -46,13 +39,16 @@ export function* assigneeConditions(actor: Actor, { assigneeId }: CaseFilter) {
   if (assigneeId) yield sql`"assigneeId" = ${assigneeId}`;
 }
 
+export function* statusConditions({ status }: CaseFilter) {
+  if (status) yield sql`cases.status = ${sql.lit(status)}`;
+}
+
 /** What narrows `cases` to those that the actor may read and the filter asks for. */
 export function conditionsFor(actor: Actor, filter: CaseFilter, today: string): Condition[] {
-  const byAssignee = [...assigneeConditions(actor, filter)];
   return [
-    ...byAssignee,
-    ...(filter.status ? [sql`cases.status = ${sql.lit(filter.status)}`] : []),
+    ...assigneeConditions(actor, filter),
+    ...statusConditions(filter),
     ...(filter.view ? [VIEW_CONDITIONS[filter.view](today)] : []),
-    ...searchConditions(filter.q ?? '', byAssignee.length === 0),
+    ...searchConditions(filter),
   ];
 }

@@ -4,46 +4,52 @@ import { Refusal } from '../../domain/errors';
 import type { Case } from '../../domain/schemas/case';
 import type { Actor } from '../../domain/schemas/user';
 import type { Database } from '../db/connection';
-import {
-  ASSIGNEE_COLUMNS,
-  CASE_COLUMNS,
-  CHILD_TABLES,
-  JOIN_ASSIGNEE,
-  selectList,
-  type ChildTable,
-} from './columns';
+import { queryJson } from '../db/queryJson';
+import { ASSIGNEE_COLUMNS, CASE_COLUMNS, COLLECTIONS, JOIN_ASSIGNEE, selectList } from './columns';
 
 export type StoredCase = Case & { pastAssigneeIds: string[] };
 
-const collectionOf = ({ collection, table, columns, order }: ChildTable) => `
-  (select coalesce(json_agg(child), '[]') from (
-    select ${selectList(table, columns)} from ${table}
-    where ${table}."caseId" = cases.id order by ${table}.${order}, ${table}.id
-  ) child) as "${collection}"`;
+const wholeCases = (columns: readonly string[], which: string) => `
+  select ${selectList('cases', columns)}, ${ASSIGNEE_COLUMNS}, ${COLLECTIONS}
+  from cases ${JOIN_ASSIGNEE} where cases.id = ${which}`;
 
-const WHOLE_CASES = `
-  select ${selectList('cases', [...CASE_COLUMNS, 'pastAssigneeIds'])}, ${ASSIGNEE_COLUMNS},
-    ${CHILD_TABLES.map(collectionOf).join(',')}
-  from cases ${JOIN_ASSIGNEE}`;
+const asText = (which: string) => `
+  select "assigneeId", row_to_json(whole)::text as json from (
+    ${wholeCases(CASE_COLUMNS, which)}) whole`;
 
-const ONE_CASE = `${WHOLE_CASES} where cases.id = $1`;
-const SEVERAL_CASES = `${WHOLE_CASES} where cases.id = any($1)`;
+const ONE_CASE = asText('$1');
+const SEVERAL_CASES = asText('any($1)');
 
-const select = async (db: Database, query: string, parameter: unknown) =>
-  (await db.executeQuery<StoredCase>(CompiledQuery.raw(query, [parameter]))).rows;
+export const loadCase = queryJson<StoredCase>(
+  wholeCases([...CASE_COLUMNS, 'pastAssigneeIds'], '$1'),
+);
+
+export async function holdCase(trx: Database, id: string): Promise<void> {
+  await trx.selectFrom('cases').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+}
 
 /** Takes the case's lock first: only a later statement sees what the last holder committed. */
 export async function lockCase(trx: Database, id: string): Promise<StoredCase | undefined> {
-  await trx.selectFrom('cases').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-  return (await select(trx, ONE_CASE, id))[0];
+  await holdCase(trx, id);
+  return loadCase(trx, id);
+}
+
+async function readVisible(db: Database, actor: Actor, query: string, which: string | string[]) {
+  const { rows } = await db.executeQuery<Pick<Case, 'assigneeId'> & { json: string }>(
+    CompiledQuery.raw(query, [which]),
+  );
+  return rows.filter(row => mayRead(row, actor)).map(row => row.json);
 }
 
 /** A case that the actor may not read is "not found", exactly like one that does not exist. */
-export async function readCase(db: Database, actor: Actor, id: string): Promise<Case> {
-  const [record] = await select(db, ONE_CASE, id);
-  if (!record || !mayRead(record, actor)) throw new Refusal('not_found');
-  return record;
+export async function readCaseJson(db: Database, actor: Actor, id: string): Promise<string> {
+  const [json] = await readVisible(db, actor, ONE_CASE, id);
+  if (!json) throw new Refusal('not_found');
+  return json;
 }
 
-export const readCases = async (db: Database, actor: Actor, ids: string[]): Promise<Case[]> =>
-  (await select(db, SEVERAL_CASES, ids)).filter(record => mayRead(record, actor));
+export const readCase = async (db: Database, actor: Actor, id: string): Promise<Case> =>
+  JSON.parse(await readCaseJson(db, actor, id));
+
+export const readCasesJson = async (db: Database, actor: Actor, ids: string[]): Promise<string> =>
+  `[${(await readVisible(db, actor, SEVERAL_CASES, ids)).join()}]`;

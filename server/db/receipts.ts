@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { Refusal } from '../../domain/errors';
 import type { Actor } from '../../domain/schemas/user';
 import type { Database } from './connection';
@@ -7,6 +8,11 @@ export interface Writer {
   actor: Actor;
   key?: string;
 }
+
+/** The statement that records a key. It returns a row unless the key was there already. */
+export const insertReceipt = ({ actor, key }: Writer, operation: string, onlyIf = sql`true`) =>
+  sql`insert into receipts ("userId", key, operation)
+    select ${actor.id}, ${key}, ${operation} where ${onlyIf} on conflict do nothing returning key`;
 
 /**
  * Records the key in the transaction of its effect, so a refusal leaves no receipt.
@@ -18,12 +24,8 @@ export async function claimReceipt(
   operation: string,
 ): Promise<boolean> {
   if (key === undefined) return true;
-  const { numInsertedOrUpdatedRows } = await trx
-    .insertInto('receipts')
-    .values({ userId: actor.id, key, operation })
-    .onConflict(conflict => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  if (numInsertedOrUpdatedRows) return true;
+  const { rows } = await insertReceipt({ actor, key }, operation).execute(trx);
+  if (rows.length > 0) return true;
   if (!(await hasReceipt(trx, { actor, key }, operation))) throw new Refusal('key_reused');
   return false;
 }

@@ -1,12 +1,11 @@
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import { Refusal } from '../../domain/errors';
 import type { Settings } from '../config';
 import type { Services } from '../services';
 import { replyWithError } from './errorReplies';
 import { FEATURES } from './features';
-import { acceptJsonBodies, MAX_JSON_BYTES } from './json';
+import { acceptJsonBodies, MAX_JSON_BYTES, serializeWithZod } from './json';
 import { limitRequestRate, SLOW_CLIENT_LIMITS } from './limits';
 import { loggingAt } from './logging';
 import { serveOpenApi } from './openApi';
@@ -27,7 +26,7 @@ export async function buildApp(
     frameworkErrors: replyWithError,
   });
   app.setValidatorCompiler(validateWithZod);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializeWithZod);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
   app.addHook('onRequest', (request, reply, done) => {

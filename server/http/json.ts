@@ -1,4 +1,5 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifySerializerCompiler } from 'fastify';
+import { z } from 'zod';
 import { Refusal } from '../../domain/errors';
 
 export const MAX_JSON_BYTES = 1024 * 1024;
@@ -22,4 +23,16 @@ export function acceptJsonBodies(app: FastifyInstance): void {
       );
     },
   );
+}
+
+/** Checks a reply against its schema, which also drops any field that is not the API's. */
+export const serializeWithZod: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  const compiled = z.compile(schema);
+  return reply => JSON.stringify(compiled.parse(reply));
+};
+
+/** Sends an object whose fields are JSON already, so that what the database wrote is not parsed. */
+export function sendJsonFields(reply: FastifyReply, fields: Record<string, string>): FastifyReply {
+  const members = Object.entries(fields).map(([name, json]) => `"${name}":${json}`);
+  return reply.type('application/json; charset=utf-8').send(`{${members.join()}}`);
 }

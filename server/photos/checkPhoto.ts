@@ -2,7 +2,9 @@ import sharp from 'sharp';
 import { Refusal } from '../../domain/errors';
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE } from '../../domain/schemas/photo';
 
-const THUMBNAIL_LONG_EDGE = 480;
+// At a fifth of a photo's size or less, sharp has the JPEG decoder do most of the shrinking.
+export const THUMBNAIL = { longEdge: 400, quality: 70 };
+
 const MAX_PIXELS = 120_000_000;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -38,7 +40,10 @@ export async function checkPhoto(upload: Buffer): Promise<CheckedPhoto> {
   if (!upload.subarray(0, JPEG_START.length).equals(JPEG_START)) throw new Refusal('bad_photo');
   try {
     const photo = await normalise(upload);
-    return { ...photo, thumbnail: (await shrink(photo.bytes, THUMBNAIL_LONG_EDGE, 70)).data };
+    return {
+      ...photo,
+      thumbnail: (await shrink(photo.bytes, THUMBNAIL.longEdge, THUMBNAIL.quality)).data,
+    };
   } catch {
     throw new Refusal('bad_photo');
   }

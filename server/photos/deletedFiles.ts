@@ -5,8 +5,12 @@ import type { Services } from '../services';
 import { thumbnailKeyOf } from './photoStore';
 
 /** The statement that starts a file's wait for removal. Nothing else leads to a removal. */
-export const recordDeletion = (objectKey: string, at: string): RawBuilder<unknown> =>
-  sql`insert into deleted_files values (${objectKey}, ${at})
+export const recordDeletion = (
+  objectKey: string,
+  at: string,
+  onlyIf = sql`true`,
+): RawBuilder<unknown> =>
+  sql`insert into deleted_files select ${objectKey}, ${at} where ${onlyIf}
     on conflict ("objectKey") do update set "deletedAt" = excluded."deletedAt"`;
 
 const photoUsing = (db: Database, objectKey: string) =>

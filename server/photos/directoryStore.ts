@@ -5,6 +5,9 @@ import { SetupError } from '../config';
 import { reasonFor } from '../outage';
 import { reportingOutages, type PhotoStore } from './photoStore';
 
+/** 256 subfolders keep each one small enough to list and back up. */
+export const pathIn = (root: string, key: string): string => join(root, key.slice(0, 2), key);
+
 /** A new name in a folder is on disk only once the folder itself is flushed. */
 async function flushFolder(path: string) {
   const folder = await fs.open(path, 'r');
@@ -21,9 +24,6 @@ export async function openDirectoryStore(root: string): Promise<PhotoStore> {
     throw new SetupError(`MEDIA_DIR must be a folder that can be written: ${reasonFor(error)}.`);
   }
 
-  // 256 subfolders keep each one small enough to list and back up.
-  const pathOf = (key: string) => join(root, key.slice(0, 2), key);
-
   // A folder that another upload has just made may not be on disk yet.
   const flushed = new Set<string>();
   async function ensureFolder(folder: string) {
@@ -34,7 +34,7 @@ export async function openDirectoryStore(root: string): Promise<PhotoStore> {
 
   return reportingOutages({
     async put(key, bytes) {
-      const path = pathOf(key);
+      const path = pathIn(root, key);
       const partial = join(incoming, `${randomUUID()}.part`);
       try {
         await fs.writeFile(partial, bytes, { flush: true });
@@ -46,11 +46,11 @@ export async function openDirectoryStore(root: string): Promise<PhotoStore> {
       }
       await flushFolder(dirname(path));
     },
-    get: key => fs.readFile(pathOf(key)),
+    get: key => fs.readFile(pathIn(root, key)),
     async remove(key) {
       // On an unmounted disk every file would seem to be gone already.
       await fs.access(incoming);
-      await fs.rm(pathOf(key), { force: true });
+      await fs.rm(pathIn(root, key), { force: true });
     },
     async removeUnfinished(begunBefore) {
       const names = (await fs.readdir(incoming)).filter(name => name.endsWith('.part'));

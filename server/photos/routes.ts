@@ -4,12 +4,17 @@ import { CHANGE_ROUTES } from '../../domain/changeRoutes';
 import { Refusal } from '../../domain/errors';
 import { MAX_PHOTO_BYTES, photoMetaSchema } from '../../domain/schemas/photo';
 import { writeReplySchema } from '../../domain/schemas/replies';
+import { queryJson } from '../db/queryJson';
 import { idParams, type Routes } from '../http/routes';
 import { writerOf } from '../http/signInCheck';
 import { readUpload, uploadForm } from '../http/upload';
 import { parseInput } from '../http/validation';
 import { addPhoto, assertMayUpload } from './addPhoto';
 import { thumbnailKeyOf } from './photoStore';
+
+const findOwner = queryJson<{ assigneeId: string | null }>(
+  'select "assigneeId" from photos join cases on cases.id = "caseId" where "objectKey" = $1',
+);
 
 export const photoRoutes: Routes = async (app, services) => {
   app.post(
@@ -41,12 +46,7 @@ export const photoRoutes: Routes = async (app, services) => {
       },
     },
     async ({ session, params: { key }, query }, reply) => {
-      const owner = await services.db
-        .selectFrom('photos')
-        .innerJoin('cases', 'cases.id', 'photos.caseId')
-        .select('cases.assigneeId')
-        .where('objectKey', '=', key)
-        .executeTakeFirst();
+      const owner = await findOwner(services.db, key);
       if (!owner || !mayRead(owner, session.user)) throw new Refusal('not_found');
       const bytes = await services.photoStore.get(
         query.size === 'thumb' ? thumbnailKeyOf(key) : key,

@@ -4,7 +4,8 @@ import {
   caseDownloadSchema,
   syncStateSchema,
 } from '../../domain/schemas/sync';
-import { readCases } from '../cases/readCase';
+import { readCasesJson } from '../cases/readCase';
+import { sendJsonFields } from '../http/json';
 import type { Routes } from '../http/routes';
 import { awaitChange } from './longPoll';
 import { readSyncState } from './syncState';
@@ -27,6 +28,7 @@ export const syncRoutes: Routes = async (app, services) => {
   app.post(
     '/sync/cases',
     { schema: { body: caseDownloadSchema, response: { 200: caseDownloadReplySchema } } },
-    async ({ session, body }) => ({ cases: await readCases(services.db, session.user, body.ids) }),
+    async ({ session, body }, reply) =>
+      sendJsonFields(reply, { cases: await readCasesJson(services.db, session.user, body.ids) }),
   );
 };

@@ -2,10 +2,13 @@ import { expect, test } from 'vitest';
 import { inListOrder, IS_IN_VIEW } from '../../domain/caseList';
 import { hongKongMoment, toInstant } from '../../domain/dates';
 import { CASE_STATUSES } from '../../domain/schemas/case';
-import { CASE_VIEWS } from '../../domain/schemas/caseFilter';
+import { CASE_VIEWS, SEARCH_COUNT_LIMIT } from '../../domain/schemas/caseFilter';
+import { caseListReplySchema, caseReplySchema } from '../../domain/schemas/replies';
+import { caseDownloadReplySchema } from '../../domain/schemas/sync';
 import { ok } from '../support/client';
 import { caseIn, openCase } from '../support/firm';
 import { stamp } from '../support/inputs';
+import { importList } from '../support/spreadsheets';
 import { useFirm } from '../support/useFirm';
 
 const firm = useFirm();
@@ -16,7 +19,7 @@ const idsOf = rows => rows.map(row => row.id);
 async function everyPage(query) {
   const rows = [];
   for (let cursor = ''; cursor !== null;) {
-    const page = await list({ ...query, assigneeId: firm.tech.id, limit: 2, cursor });
+    const page = await list({ assigneeId: firm.tech.id, limit: 2, ...query, cursor });
     expect('counts' in page).toBe(cursor === '');
     rows.push(...page.cases);
     cursor = page.nextCursor;
@@ -40,16 +43,19 @@ test('pages, order, counts and views agree with the rules that the phone uses', 
   );
   const assigned = all.filter(record => record.assigneeId).sort(inListOrder);
 
-  expect(idsOf(await everyPage({}))).toEqual(idsOf(assigned));
-  for (const view of CASE_VIEWS) {
-    const expected = assigned.filter(record => IS_IN_VIEW[view](record, today));
-    expect([view, idsOf(await everyPage({ view }))]).toEqual([view, idsOf(expected)]);
+  for (const q of ['', 'harbour', 'b']) {
+    expect(idsOf(await everyPage({ q }))).toEqual(idsOf(assigned));
+    for (const view of CASE_VIEWS) {
+      const expected = assigned.filter(record => IS_IN_VIEW[view](record, today));
+      expect([view, idsOf(await everyPage({ q, view }))]).toEqual([view, idsOf(expected)]);
+    }
+    expect(await list({ q, status: 'returned' }, firm.tech)).toMatchObject({
+      cases: variants.map(() => ({ status: 'returned' })),
+      counts: { draft: 0, assigned: 4, in_progress: 4, submitted: 4, returned: 4, closed: 4 },
+      flagged: { overdue: 3, urgent: 4 },
+    });
+    expect(Object.keys(await list({ q, counts: false }))).toEqual(['cases', 'nextCursor']);
   }
-  expect(await list({ status: 'returned' }, firm.tech)).toMatchObject({
-    cases: variants.map(() => ({ status: 'returned' })),
-    counts: { draft: 0, assigned: 4, in_progress: 4, submitted: 4, returned: 4, closed: 4 },
-    flagged: { overdue: 3, urgent: 4 },
-  });
 });
 
 test('closed cases can be listed newest first', async () => {
@@ -81,6 +87,55 @@ test('search finds a case however its words are typed, and has no wildcards', as
   }
   await ok(firm.admin.patch(`/cases/${record.id}`, { siteAddress: '太古城', updatedAt: stamp() }));
   expect([await finds('太古'), await finds('shatin')]).toEqual([true, false]);
+});
+
+test('every run of characters in an address finds its case', async () => {
+  const characters = Array.from('𨋢口ßé9ｶＢ座tin');
+  const { id } = await openCase(firm.admin, { siteAddress: characters.join('') });
+  for (const start of characters.keys()) {
+    for (let end = start + 1; end <= characters.length; end += 1) {
+      const q = characters.slice(start, end).join('');
+      expect(idsOf((await list({ q, limit: 200 })).cases), q).toContain(id);
+    }
+  }
+});
+
+test('a search stops counting closed cases at its limit, and still pages through them all', async () => {
+  const { admin, tech, server } = firm;
+  const addresses = Array.from({ length: SEARCH_COUNT_LIMIT + 25 }, (_, at) => `${at} 眾安街`);
+  const lines = addresses.map(address => `${address},2099-03-01,${tech.email}`);
+  await importList(admin, ['Address,Due,Technician', ...lines]);
+  const [closed, open] = [addresses.slice(0, -5), addresses.slice(-5)];
+  await server.services.db
+    .updateTable('cases')
+    .set({ status: 'closed', closedAt: stamp() })
+    .where('siteAddress', 'in', closed)
+    .execute();
+
+  const found = async query =>
+    (await everyPage({ q: '眾安', limit: 200, ...query })).map(row => row.siteAddress);
+  expect(await found({})).toEqual([...open, ...closed]);
+  expect(await found({ sort: 'last_closed' })).toEqual(closed.toReversed());
+  expect(await found({ status: 'assigned' })).toEqual(open);
+  expect((await list({ q: '眾安' })).counts).toMatchObject({
+    assigned: 5,
+    closed: SEARCH_COUNT_LIMIT + 1,
+  });
+  expect((await list({ q: '眾安' }, firm.other)).cases).toEqual([]);
+});
+
+test('replies that the database writes hold their schemas’ fields and no others', async () => {
+  const { admin, tech } = firm;
+  const written = await caseIn('returned', admin, tech);
+  const replies = [
+    [caseListReplySchema, await list({}, tech)],
+    [caseReplySchema, await ok(tech.get(`/cases/${written.id}`))],
+    [caseDownloadReplySchema, await ok(tech.post('/sync/cases', { ids: [written.id] }))],
+  ];
+  for (const [schema, reply] of replies) {
+    expect(reply).toStrictEqual(schema.parse(reply));
+    expect(written).toMatchObject(reply.case ?? reply.cases[0]);
+  }
 });
 
 test.each(['limit=201', 'limit=0', 'cursor=nonsense', 'cursor=WzFd', 'status=lost'])(

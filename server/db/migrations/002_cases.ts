@@ -3,9 +3,13 @@ create function iso(moment timestamptz) returns text language sql stable paralle
   select to_char(moment at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
 $$;
 
--- Two-character pieces, because a Chinese place name is often too short for trigrams.
-create function pairs(words text) returns text[] language sql immutable parallel safe as $$
-  select array(select substr(words, at, 2) from generate_series(1, length(words) - 1) at)
+-- What the search indexes hold: a case's assignee, and the three characters from each place in its
+-- text. A shorter word, as many Chinese names are, is found as a prefix. The cost keeps the planner
+-- from working this out for rows that it scans.
+create function pieces(words text, assignee uuid) returns tsvector
+language sql immutable parallel safe cost 10000 as $$
+  select array_to_tsvector(array(select substr(words, at, 3) from generate_series(1, length(words)) at)
+    || concat('@', assignee))
 $$;
 
 create type case_status as enum
@@ -13,11 +17,20 @@ create type case_status as enum
 
 create table case_counters (year integer primary key, last integer not null);
 
+-- Columns that lists count, sort and search come first, because a row is unpacked from its start.
 create table cases (
   id uuid primary key,
-  "caseNo" text not null unique check ("caseNo" ~ '^C-[0-9]{4}-[0-9]{4,}$'),
   serial bigint not null generated always as
     (substr("caseNo", 3, 4)::bigint * 1000000000 + substr("caseNo", 8)::bigint) stored,
+  status case_status not null,
+  "dueDate" date not null,
+  rev integer not null,
+  urgent boolean not null,
+  "assigneeId" uuid references users,
+  "closedAt" timestamptz,
+  "nextVisitAt" timestamptz,
+  "searchText" text collate "C" not null,
+  "caseNo" text not null unique check ("caseNo" ~ '^C-[0-9]{4}-[0-9]{4,}$'),
   reference text not null,
   "siteAddress" text not null check ("siteAddress" <> ''),
   "contactName" text not null,
@@ -26,12 +39,7 @@ create table cases (
   "secondContactPhone" text not null,
   "accessNote" text not null,
   description text not null,
-  urgent boolean not null,
-  "dueDate" date not null,
-  "nextVisitAt" timestamptz,
-  "assigneeId" uuid references users,
   "pastAssigneeIds" uuid[] not null default '{}',
-  status case_status not null,
   "requiredItems" integer not null check ("requiredItems" between 1 and 100),
   progress integer not null check (progress between 0 and 100),
   "returnComment" text,
@@ -41,12 +49,9 @@ create table cases (
   "signOff" json,
   "editedAt" json not null,
   tombstones json not null,
-  "searchText" text collate "C" not null,
-  rev integer not null,
   "createdBy" uuid not null references users,
   "createdAt" timestamptz not null,
   "updatedAt" timestamptz not null,
-  "closedAt" timestamptz,
   constraint only_drafts_lack_an_assignee
     check (status = 'closed' or (status = 'draft') = ("assigneeId" is null)),
   constraint returned_has_comment check (status <> 'returned' or "returnComment" is not null),
@@ -60,7 +65,10 @@ create index cases_last_closed on cases ("closedAt", serial) where status = 'clo
 create index cases_last_closed_by_assignee on cases ("assigneeId", "closedAt", serial)
   where status = 'closed';
 create index cases_by_creation on cases ("createdAt");
-create index cases_search on cases using gin (pairs("searchText")) with (fastupdate = off);
+create index cases_open_search on cases using gin (pieces("searchText", "assigneeId"))
+  with (fastupdate = off) where status < 'closed';
+create index cases_closed_search on cases using gin (pieces("searchText", "assigneeId"))
+  with (fastupdate = off) where status = 'closed';
 
 -- Closed cases pile up for years, so they are counted as they close. None is ever reopened.
 create table closed_counts ("assigneeId" uuid references users, count integer not null);

@@ -47,7 +47,10 @@ function pointCell({ photos, t }: Report, { latest }: MeasuredPoint, shown: Read
 function pointsByVisit(report: Report, points: MeasuredPoint[], days: string[], position: number) {
   const { t } = report;
   const columns = days.map((day): Column => ({
-    title: days.length > WHOLE_DATES_ACROSS ? t('pdf.stackedDate', { day: formatDate(t, day, 'short'), year: day.slice(0, 4) }) : formatDate(t, day),
+    title:
+      days.length > WHOLE_DATES_ACROSS
+        ? t('pdf.stackedDate', { day: formatDate(t, day, 'short'), year: day.slice(0, 4) })
+        : formatDate(t, day),
     width: Math.min(96, 366 / days.length),
     align: 'right',
   }));

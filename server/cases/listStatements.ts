@@ -1,0 +1,81 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { CaseStatus } from '../../domain/schemas/case';
+import { MAX_PAGE_SIZE, SEARCH_COUNT_LIMIT } from '../../domain/schemas/caseFilter';
+import { ASSIGNEE_COLUMNS, JOIN_ASSIGNEE, selectList, SUMMARY_COLUMNS } from './columns';
+import { IS_CLOSED, IS_OPEN, type Condition } from './filters';
+import { SORT_COLUMNS } from './listOrder';
+
+type Fragment = RawBuilder<unknown>;
+
+export interface ListRequest {
+  /** Without the status filter, because every section is counted. */
+  matches: Condition;
+  onPage: Condition;
+  order: Fragment;
+  limit: number;
+  today: string;
+}
+
+export interface Listing {
+  /** Each case's summary as a line of JSON. */
+  lines: string;
+  open?: { status: CaseStatus; count: number; pastDue: number; urgent: number }[];
+  closed?: number;
+}
+
+const SUMMARY = sql.raw(`(select row_to_json(summary) from (
+  select ${selectList('cases', SUMMARY_COLUMNS)}, ${ASSIGNEE_COLUMNS}) summary)`);
+const WITH_ASSIGNEE = sql.raw(JOIN_ASSIGNEE);
+const CLOSED_FOUND = sql`(select count(*) from closed)`;
+const COUNT_LIMIT = sql.lit(SEARCH_COUNT_LIMIT);
+
+const linesOf = (cases: Fragment, { order }: ListRequest) =>
+  sql`array_to_string(array(
+    select ${SUMMARY} from (${cases}) cases ${WITH_ASSIGNEE} order by ${order}), E'\\n') as lines`;
+
+const talliesOf = (open: Fragment, { today }: ListRequest) =>
+  sql`(select coalesce(json_agg(tally), '[]') from (
+    select status, count(*), count(*) filter (where urgent) as urgent,
+      count(*) filter (where "dueDate" < ${today}) as "pastDue"
+    from ${open} group by status) tally) as open`;
+
+// The planner cannot see the page's size, and needs a limit to choose the index that is in order.
+const walkInOrder = ({ matches, onPage, order, limit }: ListRequest) =>
+  sql`select * from (
+    select * from cases where ${matches} and ${onPage}
+    order by ${order} limit ${sql.lit(MAX_PAGE_SIZE + 1)}) cases limit ${limit}`;
+
+export const selectPage = (request: ListRequest) =>
+  sql<Listing>`select ${linesOf(walkInOrder(request), request)}`;
+
+export const selectPageAndCounts = (request: ListRequest, whoseClosed: Condition) =>
+  sql<Listing>`${selectPage(request)},
+    ${talliesOf(sql`cases where ${IS_OPEN} and ${request.matches}`, request)},
+    (select coalesce(sum(count), 0) from closed_counts where ${whoseClosed}) as closed`;
+
+/**
+ * Collects the matches through the search indexes, then counts and sorts them. Closed matches that
+ * are too many to collect are so common that a walk in order soon meets enough to fill the page.
+ */
+export function selectSearch(request: ListRequest, piecesQuery: string) {
+  const { matches, onPage, order, limit } = request;
+  const isIndexed = piecesQuery
+    ? sql`pieces("searchText", "assigneeId") @@ ${piecesQuery}::tsquery`
+    : sql`true`;
+  const matching = sql`select id, ${SORT_COLUMNS} from cases where ${matches} and ${isIndexed}`;
+  const walk = walkInOrder({
+    ...request,
+    onPage: sql`${onPage} and ${IS_CLOSED} and ${CLOSED_FOUND} > ${COUNT_LIMIT}`,
+  });
+  const page = sql`select * from cases where id = any(array(
+    select id from (
+      table open
+      union all select * from closed where ${CLOSED_FOUND} <= ${COUNT_LIMIT}
+      union all (select id, ${SORT_COLUMNS} from (${walk}) cases
+        limit greatest(0, ${limit} - (select count(*) from open cases where ${onPage})))
+    ) cases where ${onPage} order by ${order} limit ${limit}))`;
+  return sql<Listing>`
+    with open as (${matching} and ${IS_OPEN}),
+      closed as (${matching} and ${IS_CLOSED} limit ${COUNT_LIMIT} + 1)
+    select ${linesOf(page, request)}, ${talliesOf(sql`open`, request)}, ${CLOSED_FOUND} as closed`;
+}
