@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline, useUserState } from '../hooks/contexts';
 import { useGoTo } from '../navigation/routes';
+import { useText } from '../text';
 import { radii, space, tones, TOUCH } from '../theme';
 import { AppText, Icon, Row, Tappable } from './ui';
 
 /** Shows while the app is offline or has work to send, and leads to the queue in Profile. */
 export function ConnectionBanner({ onlyOffline = false }: { onlyOffline?: boolean }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const isOnline = useIsOnline();
   const waiting = useUserState(state => state.queue.entries.length);

@@ -1,6 +1,22 @@
 import { Component, type ReactNode } from 'react';
-import { Translation } from 'react-i18next';
+import { useText } from '../text';
 import { BlankState, Button, Page } from './ui';
+
+function Crashed({ onRetry }: { onRetry: () => void }) {
+  const { t } = useText();
+  return (
+    <Page>
+      <BlankState
+        icon="triangleAlert"
+        tone="red"
+        title={t('common.crashTitle')}
+        body={t('common.crashBody')}
+      >
+        <Button label={t('common.retry')} onPress={onRetry} />
+      </BlankState>
+    </Page>
+  );
+}
 
 /** Keeps a fault in one screen from taking the app, and its uploads, down with it. */
 class CrashBoundary extends Component<{ children: ReactNode }> {
@@ -12,25 +28,7 @@ class CrashBoundary extends Component<{ children: ReactNode }> {
 
   render() {
     if (!this.state.hasCrashed) return this.props.children;
-    return (
-      <Page>
-        <Translation>
-          {t => (
-            <BlankState
-              icon="triangleAlert"
-              tone="red"
-              title={t('common.crashTitle')}
-              body={t('common.crashBody')}
-            >
-              <Button
-                label={t('common.retry')}
-                onPress={() => this.setState({ hasCrashed: false })}
-              />
-            </BlankState>
-          )}
-        </Translation>
-      </Page>
-    );
+    return <Crashed onRetry={() => this.setState({ hasCrashed: false })} />;
   }
 }
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../locales/dateText';
 import { useDevice } from '../hooks/contexts';
+import { useText } from '../text';
 import { Field, IconButton, type FieldProps } from './ui';
 
 export interface DateFieldProps extends FieldProps {
@@ -11,7 +11,7 @@ export interface DateFieldProps extends FieldProps {
 }
 
 export function DateField({ mode = 'date', value, maxDate, onChange, ...field }: DateFieldProps) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useText();
   const { DateControl } = useDevice().controls;
   const text = mode === 'date' && value ? formatDate(t, value) : value;
   return (
@@ -19,7 +19,7 @@ export function DateField({ mode = 'date', value, maxDate, onChange, ...field }:
       <DateControl
         {...{ mode, value, maxDate, onChange }}
         label={field.label}
-        language={i18n.language}
+        language={language}
         text={text || t(`common.choose.${mode}`)}
       />
       {value && !field.required ? (

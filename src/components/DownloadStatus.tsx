@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import type { useDownload } from '../api/files/hooks';
 import { useIsOnline } from '../hooks/contexts';
+import { useText } from '../text';
 import { FailureStrip } from './FailureNotices';
 import { Strip } from './ui';
 
 export function DownloadStatus({ download }: { download: ReturnType<typeof useDownload> }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const isOnline = useIsOnline();
   if (download.isPending) {
     const megabytes = (download.receivedBytes / 1e6).toFixed(1);

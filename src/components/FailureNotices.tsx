@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../api/failure';
+import { useText } from '../text';
 import { BlankState, Button, CardBones, Strip } from './ui';
 
 /** Says why an action failed, or nothing when it has not. */
 export function FailureStrip({ error }: { error: unknown }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   return error ? <Strip text={describeFailure(t, error)} /> : null;
 }
 
@@ -16,7 +16,7 @@ export interface LoadingProps {
 
 /** In place of data that is not here: skeletons, or why it failed to load. */
 export function Loading({ error, onRetry, withTile }: LoadingProps) {
-  const { t } = useTranslation();
+  const { t } = useText();
   if (!error) return <CardBones withTile={withTile} />;
   return (
     <BlankState

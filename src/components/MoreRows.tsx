@@ -1,11 +1,11 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
+import { useText } from '../text';
 import { FailureStrip } from './FailureNotices';
 import { Button, CardBones, Column } from './ui';
 
 /** The foot of a paged list: loading, failed, or the way to the next page. */
 export function MoreRows({ pages }: { pages: UseInfiniteQueryResult }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   if (pages.isPending || pages.isPlaceholderData) return <CardBones count={1} />;
   if (pages.data && !pages.hasNextPage) return null;
   return (

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useUserState } from '../hooks/contexts';
 import { hasFailed, type QueueEntry } from '../redux/queue/entry';
+import { useText } from '../text';
 import { Pill } from './ui';
 
 const LOOKS = {
@@ -16,7 +16,7 @@ interface Props {
 }
 
 function Tag({ entry, compact }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const isSending = useUserState(({ activity }) => entry.id in activity.sending);
   const atRest = hasFailed(entry) ? 'failed' : 'waiting';
   const state = isSending ? 'sending' : atRest;

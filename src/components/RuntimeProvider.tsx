@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
 import { languageFor, TEXT } from '../../locales';
 import { RuntimeContext, useDevice } from '../hooks/contexts';
 import { runtimeOf, type Runtime } from '../runtime';
+import { TextProvider } from '../text';
 import { BlankState, Button, Page } from './ui';
 
 /** Opens what is stored on the device. If that fails, the app waits rather than start empty. */
@@ -35,7 +35,7 @@ export function RuntimeProvider({ children }: { children: ReactNode }) {
   return (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
-        <I18nextProvider i18n={runtime.translations}>{children}</I18nextProvider>
+        <TextProvider translations={runtime.translations}>{children}</TextProvider>
       </Provider>
     </RuntimeContext>
   );

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useDevice } from '../hooks/contexts';
+import { useText } from '../text';
 import { TOUCH } from '../theme';
 import {
   AppText,
@@ -32,12 +32,13 @@ interface Props {
 
 /** Open while it is mounted: a bottom sheet on a phone, and a dialog at a desk. */
 export function Sheet({ title, onClose, children }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { SheetInput } = useDevice().controls;
   const [hasUnsaved, setHasUnsaved] = useState(false);
   const confirm = useConfirm();
   const question = useDiscardQuestion();
-  const isDesk = useIsDesk();
+  // A tablet keeps the bottom sheet: iOS would drop a question or the camera opened over a dialog.
+  const isDialog = useIsDesk() && Platform.OS === 'web';
 
   async function requestClose() {
     if (!hasUnsaved || (await confirm(question))) onClose();
@@ -54,7 +55,7 @@ export function Sheet({ title, onClose, children }: Props) {
       {children}
     </UnsavedContext>
   );
-  return isDesk ? (
+  return isDialog ? (
     <Dialog label={title} width={480} onClose={requestClose}>
       {content}
     </Dialog>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWorkingCase } from '../api/cases/hooks';
 import type { WorkingCase } from '../sync/replay';
+import { useText } from '../text';
 import { LoadingPage, PlainPage } from './PlainPage';
 import { BlankState } from './ui';
 
@@ -14,7 +14,7 @@ interface Props {
 
 /** Renders a screen about one case, or says why it cannot. */
 export function WithCase({ id, outlivesCase, children }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { working, error, isLoading, retry } = useWorkingCase(id);
   const [lastSeen, setLastSeen] = useState<WorkingCase>();
   if (outlivesCase && working && working !== lastSeen) setLastSeen(working);

@@ -1,11 +1,11 @@
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { describeFailure } from '../api/failure';
 import { useToast } from '../components/ui';
+import { useText } from '../text';
 
 /** For a button outside a form: a second tap is ignored while it runs, and a failure is shown. */
 export function useAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const toast = useToast();
   const [isBusy, setIsBusy] = useState(false);
   const isRunning = useRef(false);
@@ -21,5 +21,8 @@ export function useAction<Args extends unknown[]>(action: (...args: Args) => Pro
       setIsBusy((isRunning.current = false));
     }
   }
-  return [run, isBusy] as const;
+  // One function for the component's life, so that memoised children are not drawn again.
+  const latest = useRef(run);
+  useLayoutEffect(() => void (latest.current = run));
+  return [useCallback((...args: Args) => latest.current(...args), []), isBusy] as const;
 }

@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation, type NavigationState } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CaseSummary } from '../../domain/schemas/case';
 import type { CaseFilter } from '../../domain/schemas/caseFilter';
 import { BrandMark, useIsDesk } from '../components/ui';
@@ -42,6 +43,7 @@ function ListPane({ params }: { params?: { caseId?: string } }) {
 export function DeskLayout({ state, children }: { state: NavigationState; children: ReactNode }) {
   const goTo = useGoTo();
   const isDesk = useIsDesk();
+  const paddingTop = useSafeAreaInsets().top + space.md;
   const tab = currentTab(state);
   const openCase = state.routes.filter(route => route.name === 'Case').pop();
   const active = openCase ? 'Cases' : tab.name;
@@ -50,7 +52,7 @@ export function DeskLayout({ state, children }: { state: NavigationState; childr
   return (
     <View style={styles.desk}>
       {isDesk ? (
-        <View style={styles.rail}>
+        <View style={[styles.rail, { paddingTop }]}>
           <BrandMark size={44} />
           <TabBar isRail active={active} onChoose={goTo.tab} />
         </View>

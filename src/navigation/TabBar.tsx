@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Icon, Pill, Tappable } from '../components/ui';
 import { useIsAdmin, useUserState } from '../hooks/contexts';
+import { useText } from '../text';
 import { colors, glass, radii, shadows, space, TOUCH } from '../theme';
 import type { TabRoutes } from './routes';
 
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function TabBar({ active, isRail, onChoose }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const isAdmin = useIsAdmin();
   const unread = useUserState(state => state.link.unread);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.sm);

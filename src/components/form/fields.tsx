@@ -1,6 +1,6 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { describeProblem } from '../../../locales';
+import { useText } from '../../text';
 import { DateField, type DateFieldProps } from '../DateField';
 import {
   ChoiceCards,
@@ -26,7 +26,7 @@ export function useField<Values extends FieldValues, Output>({
   control,
   name,
 }: Bound<Values, Output>) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { field, fieldState } = useController({ control, name });
   const fault = fieldState.error;
   const error =

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { fieldMessages } from '../../api/failure';
+import { useText } from '../../text';
 
 /** The error type of a message that is already a sentence, rather than a problem's code. */
 export const WORDED = 'worded';
@@ -10,7 +10,7 @@ export const WORDED = 'worded';
 export function useSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
 ) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const [failure, setFailure] = useState<unknown>();
   const isRunning = useRef(false);
 

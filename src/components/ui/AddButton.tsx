@@ -1,28 +1,34 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, space } from '../../theme';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
+import { useIsDesk } from './useIsDesk';
 
 const SIZE = 60;
 
 /** Room to leave under a list, so that its last row can scroll clear of the button. */
 export const ADD_BUTTON_CLEARANCE = SIZE + 2 * space.lg;
 
-export const AddButton = ({ label, onPress }: { label: string; onPress: () => void }) => (
-  <Tappable aria-label={label} onPress={() => onPress()} style={styles.button}>
-    <View style={styles.face}>
-      <Gradient name="brightBlue" />
-      <Icon name="plus" size={30} color={colors.white} />
-    </View>
-  </Tappable>
-);
+export function AddButton({ label, onPress }: { label: string; onPress: () => void }) {
+  const insets = useSafeAreaInsets();
+  // With no tab bar beneath it, the button keeps clear of the home bar itself.
+  const bottom = space.lg + (useIsDesk() ? insets.bottom : 0);
+  return (
+    <Tappable aria-label={label} onPress={() => onPress()} style={[styles.button, { bottom }]}>
+      <View style={styles.face}>
+        <Gradient name="brightBlue" />
+        <Icon name="plus" size={30} color={colors.white} />
+      </View>
+    </Tappable>
+  );
+}
 
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     right: space.lg,
-    bottom: space.lg,
     borderRadius: radii.card,
     boxShadow: shadows.brand,
   },

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, typeStyles, type ColorName, type TypeStyle } from '../../theme';
+import { stylesBy } from './stylesBy';
 
 interface Props extends TextProps {
   variant?: TypeStyle;
@@ -7,18 +9,22 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export const AppText = ({ variant = 'body', color = 'ink', centered, style, ...rest }: Props) => (
-  <Text
-    {...rest}
-    style={[
-      styles.text,
-      styles[variant],
-      { color: colors[color] },
-      centered && styles.centered,
-      style,
-    ]}
-  />
-);
+export const AppText = memo(function AppText({
+  variant = 'body',
+  color = 'ink',
+  centered,
+  style,
+  ...rest
+}: Props) {
+  return (
+    <Text
+      {...rest}
+      style={[styles.text, styles[variant], inks[color], centered && styles.centered, style]}
+    />
+  );
+});
+
+const inks = stylesBy(colors, color => ({ color }));
 
 const styles = StyleSheet.create({
   ...typeStyles,

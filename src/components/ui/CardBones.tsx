@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { useText } from '../../text';
 import { colors, radii } from '../../theme';
 import { GlassCard } from './GlassCard';
 import { Column, Row } from './Stack';
@@ -16,7 +16,7 @@ interface Props {
 
 /** Stands in for cards that are still loading. */
 export function CardBones({ withTile, count = 3 }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   return (
     <Column gap="md" role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: count }, (_, index) => (

@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useText } from '../../text';
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
 import { Dialog } from './Dialog';
@@ -21,7 +21,7 @@ const ConfirmContext = createContext<Confirm>(async () => false);
 export const useConfirm = (): Confirm => use(ConfirmContext);
 
 export function useDiscardQuestion(): Question {
-  const { t } = useTranslation();
+  const { t } = useText();
   return {
     title: t('common.discardTitle'),
     body: t('common.discardBody'),

@@ -55,6 +55,8 @@ export function Drawer({ label, canSwipeAway, onClose, children }: Props) {
       animationConfigs={SLIDE}
       topInset={top + space.sm}
       enablePanDownToClose={canSwipeAway}
+      // Only the handle drags, or turning a picker's wheel would move the sheet.
+      enableContentPanningGesture={false}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={Surface}

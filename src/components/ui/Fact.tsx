@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme';
 import { AppText } from './AppText';
@@ -10,14 +11,16 @@ interface Props {
   wide?: boolean;
 }
 
-export const Fact = ({ label, value, color, wide }: Props) => (
-  <View style={[styles.fact, wide && styles.wide]}>
-    <AppText variant="meta" color="secondary">
-      {label}
-    </AppText>
-    <AppText color={color}>{value}</AppText>
-  </View>
-);
+export const Fact = memo(function Fact({ label, value, color, wide }: Props) {
+  return (
+    <View style={[styles.fact, wide && styles.wide]}>
+      <AppText variant="meta" color="secondary">
+        {label}
+      </AppText>
+      <AppText color={color}>{value}</AppText>
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   fact: { flexShrink: 1, minWidth: '20%' },

@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, Row } from './Stack';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -14,37 +15,40 @@ export interface FieldProps {
 }
 
 /** A label above a control, and its hint or error below. */
-export const Labelled = ({
+export function Labelled({
   label,
   required,
   hint,
   error,
   capitals,
   children,
-}: FieldProps & { capitals?: boolean; children: ReactNode }) => (
-  <Column gap="xs">
-    <Row gap="xs">
-      <AppText variant={capitals ? 'pill' : 'label'} style={capitals && styles.capitals}>
-        {label}
-      </AppText>
-      {required ? (
-        <AppText aria-hidden variant="label" color="danger">
-          *
+}: FieldProps & { capitals?: boolean; children: ReactNode }) {
+  useAnnouncement(error);
+  return (
+    <Column gap="xs">
+      <Row gap="xs">
+        <AppText variant={capitals ? 'pill' : 'label'} style={capitals && styles.capitals}>
+          {label}
+        </AppText>
+        {required ? (
+          <AppText aria-hidden variant="label" color="danger">
+            *
+          </AppText>
+        ) : null}
+      </Row>
+      {children}
+      {error || hint ? (
+        <AppText
+          role={error ? 'alert' : undefined}
+          variant="meta"
+          color={error ? 'danger' : 'secondary'}
+        >
+          {error ?? hint}
         </AppText>
       ) : null}
-    </Row>
-    {children}
-    {error || hint ? (
-      <AppText
-        role={error ? 'alert' : undefined}
-        variant="meta"
-        color={error ? 'danger' : 'secondary'}
-      >
-        {error ?? hint}
-      </AppText>
-    ) : null}
-  </Column>
-);
+    </Column>
+  );
+}
 
 interface Props extends FieldProps {
   /** A field with a leading icon has a capital label, as on the sign-in card. */

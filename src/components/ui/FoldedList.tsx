@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useText } from '../../text';
 import { Button } from './Button';
 
 const ROWS_PER_STEP = 50;
@@ -13,7 +13,7 @@ interface Props<Row> {
 
 /** A list inside a page, which draws only as many rows as the user has asked to see. */
 export function FoldedList<Row>({ rows, first, children }: Props<Row>) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const [limit, setLimit] = useState(first);
   return (
     <>

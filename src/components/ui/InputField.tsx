@@ -30,6 +30,8 @@ export function InputField({
       <Input
         aria-label={label}
         placeholderTextColor={colors.secondary}
+        // iOS lifts a multiline field above the keyboard only if the field itself does not scroll.
+        scrollEnabled={!input.multiline}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

@@ -22,6 +22,7 @@ export function Page({ backdrop = 'page', children }: Props) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={backdrop !== 'dark'}
       style={[styles.page, backdrop === 'dark' && styles.dark]}
     >
       {backdrop === 'dark' ? <StatusBar barStyle="light-content" /> : <Gradient name={backdrop} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useText } from '../../text';
 import { space, TOUCH } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -24,7 +24,7 @@ export const TabTitle = ({ title, children }: Props) => (
 );
 
 export function PageHeader({ title, onBack, children }: Props & { onBack?: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   return (
     <Row gap="md" style={[pageStyles.column, styles.header]}>
       {onBack ? <IconButton icon="arrowLeft" label={t('common.back')} onPress={onBack} /> : null}

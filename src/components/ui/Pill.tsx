@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, space, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { stylesBy } from './stylesBy';
 
 interface Props {
   label: string;
@@ -10,14 +12,19 @@ interface Props {
   icon?: IconName;
 }
 
-export const Pill = ({ label, tone, icon }: Props) => (
-  <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
-    {icon ? <Icon name={icon} size={13} color={tones[tone].text} /> : null}
-    <AppText variant="pill" style={{ color: tones[tone].text }}>
-      {label}
-    </AppText>
-  </View>
-);
+export const Pill = memo(function Pill({ label, tone, icon }: Props) {
+  return (
+    <View style={[styles.pill, fills[tone]]}>
+      {icon ? <Icon name={icon} size={13} color={tones[tone].text} /> : null}
+      <AppText variant="pill" style={inks[tone]}>
+        {label}
+      </AppText>
+    </View>
+  );
+});
+
+const fills = stylesBy(tones, tone => ({ backgroundColor: tone.fill }));
+const inks = stylesBy(tones, tone => ({ color: tone.text }));
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useText } from '../../text';
 import { colors, glass, radii, shadows, space } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function SearchBox({ label, value, onChange }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   return (
     <View style={styles.box}>
       <Icon name="search" color={colors.secondary} />

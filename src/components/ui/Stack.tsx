@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../theme';
+import { stylesBy } from './stylesBy';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
@@ -8,7 +9,7 @@ interface Props extends ViewProps {
 }
 
 export const Column = ({ gap, grow, style, ...rest }: Props) => (
-  <View {...rest} style={[gap && { gap: space[gap] }, grow && styles.grow, style]} />
+  <View {...rest} style={[gap && gaps[gap], grow && styles.grow, style]} />
 );
 
 interface RowProps extends Props {
@@ -25,6 +26,8 @@ export const Row = ({ gap = 'sm', wrap, spread, top, style, ...rest }: RowProps)
     style={[styles.row, wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
   />
 );
+
+const gaps = stylesBy(space, gap => ({ gap }));
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },

@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, Row } from './Stack';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   text: string;
@@ -16,6 +17,7 @@ interface Props {
 export function Strip({ text, title, tone = 'red', icon = 'circleAlert' }: Props) {
   const { text: color, fill } = tones[tone];
   const isDanger = tone === 'red';
+  useAnnouncement(isDanger ? text : undefined);
   return (
     <Row
       top

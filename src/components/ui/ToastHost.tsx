@@ -1,11 +1,12 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, space, TOUCH } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Stack';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ToastMessage {
   text: string;
@@ -20,10 +21,10 @@ export const useToast = () => use(ToastContext);
 export function ToastHost({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<ToastMessage>();
   const top = useSafeAreaInsets().top + space.sm;
+  useAnnouncement(message?.text);
 
   useEffect(() => {
     if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message.text);
     const timer = setTimeout(
       () => setMessage(undefined),
       message.action || message.isError ? 6000 : 3000,

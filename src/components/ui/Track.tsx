@@ -9,6 +9,7 @@ interface Props {
 
 export const Track = ({ percent, label, onDark }: Props) => (
   <View
+    accessible
     role="progressbar"
     aria-label={label}
     aria-valuemin={0}

@@ -1,15 +1,15 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { AppText, Button, ButtonRow, Dialog, Tappable } from '../../components/ui';
+import { useText } from '../../text';
 import { colors, space, TOUCH } from '../../theme';
 import type { DateControlProps } from '../controls';
 import { endOfDay, pickerDateFor, valueOfPickerDate } from './pickerDates';
 
 export function DateControl(props: DateControlProps) {
   const { mode, label, value, text, language, maxDate } = props;
-  const { t } = useTranslation();
+  const { t } = useText();
   // Android brings its own dialog. On iOS this is what ours shows until the user confirms it.
   const [draft, setDraft] = useState<Date>();
   const maximumDate = maxDate ? endOfDay(maxDate) : undefined;

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { PlainPage } from '../../components/PlainPage';
 import { GlassCard, useToast } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
+import { useText } from '../../text';
 import { PasswordForm } from './components/PasswordForm';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'Password'>) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const toast = useToast();
   function finish() {
     toast({ text: t('auth.passwordChanged') });

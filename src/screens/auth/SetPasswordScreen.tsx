@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { Button, IconTile } from '../../components/ui';
 import { useRuntime } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
+import { useText } from '../../text';
 import { AuthPage } from './components/AuthPage';
 import { PasswordForm } from './components/PasswordForm';
 
 export function SetPasswordScreen() {
-  const { t } = useTranslation();
+  const { t } = useText();
   const [signOut, isSigningOut] = useAction(useRuntime().account.signOut);
   return (
     <AuthPage

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { problem } from '../../../domain/problems';
 import { signInSchema } from '../../../domain/schemas/user';
@@ -10,12 +9,13 @@ import { FormInput } from '../../components/form/fields';
 import { useSubmit } from '../../components/form/useSubmit';
 import { AppText, BrandMark, Button, Strip } from '../../components/ui';
 import { useAppState, useDevice, useRuntime } from '../../hooks/contexts';
+import { useText } from '../../text';
 import { AuthPage } from './components/AuthPage';
 import { PasswordInput } from './components/PasswordInput';
 import { readServerAddress } from './serverAddress';
 
 export function SignInScreen() {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { build } = useDevice();
   const { account } = useRuntime();
   const { serverUrl, endedBecause } = useAppState(state => state.session);

@@ -1,5 +1,4 @@
 import { useDeferredValue, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { isOffered } from '../../../domain/access';
 import type { SubmitRequirement } from '../../../domain/requirements';
@@ -10,6 +9,7 @@ import { useUser } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useToday';
 import { useGoTo } from '../../navigation/routes';
 import type { WorkingCase } from '../../sync/replay';
+import { useText } from '../../text';
 import { space } from '../../theme';
 import { ItemsPart } from '../items/components/ItemsPart';
 import { CaptureSheet } from '../photos/components/CaptureSheet';
@@ -34,7 +34,7 @@ interface Props extends WorkingCase {
 }
 
 export function CaseView({ record, pending, onBack, onReviewed }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const user = useUser();
   const today = useToday();
@@ -77,7 +77,7 @@ export function CaseView({ record, pending, onBack, onReviewed }: Props) {
           <ConnectionBanner onlyOffline />
           <CaseHead record={record} today={today} />
           <ProgressCard record={record} />
-          <CheckInsPart {...part} onCheckIn={() => fix('check_in')} />
+          {showsAllParts ? <CheckInsPart {...part} onCheckIn={() => fix('check_in')} /> : null}
         </Column>
         {showsAllParts ? (
           <>

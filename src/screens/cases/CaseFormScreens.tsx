@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import type { Case } from '../../../domain/schemas/case';
 import { useCreateCase, useOfficeChange } from '../../api/cases/hooks';
 import { useToast } from '../../components/ui';
 import { WithCase } from '../../components/WithCase';
 import type { ScreenProps } from '../../navigation/routes';
+import { useText } from '../../text';
 import { CaseForm } from './components/CaseForm';
 
 export function NewCaseScreen() {
-  const { t } = useTranslation();
+  const { t } = useText();
   const toast = useToast();
   const create = useCreateCase();
   const [id] = useState(() => newId());
@@ -24,7 +24,7 @@ export function NewCaseScreen() {
 }
 
 function CaseEditor({ record }: { record: Case }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const toast = useToast();
   const change = useOfficeChange(record);
   return (

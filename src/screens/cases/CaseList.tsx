@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import type { CaseSummary } from '../../../domain/schemas/case';
 import type { CaseFilter } from '../../../domain/schemas/caseFilter';
@@ -13,27 +12,28 @@ import {
   IconButton,
   Page,
   pageStyles,
-  SearchBox,
   TabTitle,
 } from '../../components/ui';
 import { useIsAdmin, useWorkspace } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useToday';
 import { useGoTo } from '../../navigation/routes';
+import { useText } from '../../text';
 import { space } from '../../theme';
 import { ListTools } from '../office/components/ListTools';
 import { SelectionBar } from '../office/components/SelectionBar';
 import { useSelection } from '../office/useSelection';
 import { CaseCard } from './components/CaseCard';
+import { CaseSearch } from './components/CaseSearch';
 import { ListFilters } from './components/ListFilters';
 import { NoCases } from './components/NoCases';
 import { StatusHeading } from './components/StatusHeading';
 import { isFiltered, NO_FILTER, type ListHead } from './sections';
 import { useCaseSections } from './useCaseSections';
-import { useSearchText } from './useSearchText';
+import { useSearchQuery } from './useSearchQuery';
 
 function Totals({ counts: { closed, ...open }, flagged }: ListHead) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const total = Object.values(open).reduce((sum, count) => sum + count);
   return (
     <AppText variant="meta" color="secondary">
@@ -51,18 +51,18 @@ interface Props {
 }
 
 export function CaseList({ filter: { q, ...chips }, openId, onFilterChange, onOpen }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const today = useToday();
   const isAdmin = useIsAdmin();
   const [refresh, isRefreshing] = useAction(useWorkspace().refresh);
-  const search = useSearchText(q, settled => onFilterChange({ q: settled }));
-  const filter = { ...chips, q: search.q };
+  const [search, setSearch] = useSearchQuery(q, settled => onFilterChange({ q: settled }));
+  const filter = { ...chips, q: search };
   const { head, error, sections, toggle } = useCaseSections(filter, today);
   const selection = useSelection();
 
   function clearFilter() {
-    search.setText('');
+    setSearch(undefined);
     onFilterChange(NO_FILTER);
   }
 
@@ -81,6 +81,8 @@ export function CaseList({ filter: { q, ...chips }, openId, onFilterChange, onOp
       <SectionList
         sections={sections}
         renderItem={renderCard}
+        // By place, so that a search rewrites the cards on screen rather than building new ones.
+        keyExtractor={(_row, index) => String(index)}
         renderSectionHeader={({ section }) => (
           <StatusHeading
             section={section}
@@ -104,7 +106,7 @@ export function CaseList({ filter: { q, ...chips }, openId, onFilterChange, onOp
             </TabTitle>
             <Column gap="sm">
               <ConnectionBanner />
-              <SearchBox label={t('cases.search')} value={search.text} onChange={search.setText} />
+              <CaseSearch q={search} onChange={setSearch} />
             </Column>
             <ListFilters {...chips} onChange={onFilterChange} />
             {head && sections.length > 0 && !filter.status ? <Totals {...head} /> : null}
@@ -122,7 +124,7 @@ export function CaseList({ filter: { q, ...chips }, openId, onFilterChange, onOp
         stickySectionHeadersEnabled={false}
         initialNumToRender={6}
         maxToRenderPerBatch={6}
-        windowSize={7}
+        windowSize={4}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageStyles.column, styles.list]}
       />

@@ -1,14 +1,14 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CaseSummary } from '../../../domain/schemas/case';
 import { BlankState, Page, useIsDesk } from '../../components/ui';
 import { filterIn, useGoTo, type TabRoutes } from '../../navigation/routes';
+import { useText } from '../../text';
 import { CaseList } from './CaseList';
 
 export function CasesScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Cases'>) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const open = useCallback((row: CaseSummary) => goTo.screen('Case', { caseId: row.id }), [goTo]);
 

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import type { CaseSummary } from '../../../domain/schemas/case';
 import { useAssignableStaff } from '../../api/staff/hooks';
 import type { Choice } from '../../components/ui';
+import { useText } from '../../text';
 
 /** Active technicians with their open counts, after a first choice that stands for "as it is". */
 export function useAssigneeChoices(current: Choice): Choice[] {
-  const { t } = useTranslation();
+  const { t } = useText();
   const choices = useAssignableStaff().map(({ id, name, openCases }) => ({
     value: id,
     label: t('caseForm.assigneeChoice', { name, total: openCases }),

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import type { Case } from '../../../domain/schemas/case';
 import type { SiteChange } from '../../../domain/schemas/change';
@@ -17,6 +16,7 @@ import { useWorkspace } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps, StackRoutes } from '../../navigation/routes';
+import { useText } from '../../text';
 import { LocationChips } from './components/LocationChips';
 import { PhotoTicks } from './components/PhotoTicks';
 import { ReadingFields } from './components/ReadingFields';
@@ -28,7 +28,7 @@ function ItemEditor({
   itemId,
   kind: firstKind = 'reading',
 }: StackRoutes['Item'] & { record: Case }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { work } = useWorkspace();
   const today = useToday();
   const toast = useToast();

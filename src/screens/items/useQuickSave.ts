@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import type { Case } from '../../../domain/schemas/case';
 import type { ItemInput } from '../../../domain/schemas/item';
 import { useToast } from '../../components/ui';
 import { useWorkspace } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
+import { useText } from '../../text';
 import { summariseItem } from './itemText';
 
 /** Saves a new item, and offers Undo in place of asking first. */
 export function useQuickSave(record: Case) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { work } = useWorkspace();
   const toast = useToast();
   const [undo] = useAction((id: string) =>

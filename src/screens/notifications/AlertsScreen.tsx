@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import type { CaseAlert } from '../../../domain/schemas/alert';
 import { formatDay } from '../../../locales/dateText';
@@ -21,12 +20,13 @@ import { useUserState, useWorkspace } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useToday';
 import { useGoTo } from '../../navigation/routes';
+import { useText } from '../../text';
 import { space } from '../../theme';
 import { AlertCard } from './components/AlertCard';
 import { alertsByDay } from './days';
 
 export function AlertsScreen() {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const today = useToday();
   const unread = useUserState(state => state.link.unread);

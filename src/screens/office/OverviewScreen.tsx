@@ -1,18 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOverview } from '../../api/office/hooks';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { Loading } from '../../components/FailureNotices';
 import { Column, Page, PageScroll, TabTitle, useIsDesk } from '../../components/ui';
 import { useToday } from '../../hooks/useToday';
+import { useText } from '../../text';
 import { AgendaCard } from './components/AgendaCard';
 import { NeedsAttention } from './components/NeedsAttention';
 import { WeeklyChart } from './components/WeeklyChart';
 import { WorkloadCard } from './components/WorkloadCard';
 
 export function OverviewScreen() {
-  const { t } = useTranslation();
+  const { t } = useText();
   const today = useToday();
   const isDesk = useIsDesk();
   const { data, error, refetch } = useOverview(useIsFocused());

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isOffered } from '../../../domain/access';
 import type { Photo } from '../../../domain/schemas/photo';
@@ -9,6 +8,7 @@ import { useWorkspace } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useKeys } from '../../hooks/useKeys';
 import type { ScreenProps } from '../../navigation/routes';
+import { useText } from '../../text';
 import { space } from '../../theme';
 import { summariseItem } from '../items/itemText';
 import { DarkBar } from './components/DarkBar';
@@ -24,7 +24,7 @@ function Viewer({
   index,
   navigation,
 }: PhotoInCase & Pick<ScreenProps<'Photo'>, 'navigation'>) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { work, actor } = useWorkspace();
   const { bottom } = useSafeAreaInsets();
   const confirm = useConfirm();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { toInstant } from '../../../domain/dates';
 import { Refusal } from '../../../domain/errors';
@@ -10,10 +9,11 @@ import type { Picture } from '../../device/camera';
 import { useDevice, useWorkspace } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useGoTo } from '../../navigation/routes';
+import { useText } from '../../text';
 
 /** Opens the camera or the library, once there is room. Queued photos count towards the limit. */
 export function usePicker(caseId: string) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { camera } = useDevice();
   const { selectCases, store } = useWorkspace();
   const toast = useToast();
@@ -29,7 +29,7 @@ export function usePicker(caseId: string) {
 
 /** Adding photos from Case detail. One goes on to Annotate; several are saved, to be marked later. */
 export function useCapture(record: Case) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { work, now } = useWorkspace();
   const goTo = useGoTo();
   const toast = useToast();

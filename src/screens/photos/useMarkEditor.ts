@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Point, Size } from '../../../domain/marks';
 import { MAX_MARKS, type Mark, type MarkColor } from '../../../domain/schemas/photo';
 import { useToast } from '../../components/ui';
+import { useText } from '../../text';
 import type { Drag } from './components/PhotoStage';
 import { markAt, markFromDrag, moveMark, textMark } from './markEditing';
 
@@ -10,38 +10,42 @@ export type Tool = Mark['type'] | 'move';
 
 /** The marks being drawn on one photo, with their undo steps. */
 export function useMarkEditor(initial: Mark[]) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const toast = useToast();
   const [steps, setSteps] = useState<Mark[][]>([]);
   const [tool, setTool] = useState<Tool>('circle');
   const [color, setColor] = useState<MarkColor>('red');
-  const [selected, setSelected] = useState(-1);
+  const [selected, setSelected] = useState<Mark>();
   const [textAt, setTextAt] = useState<Point>();
   const marks = steps.at(-1) ?? initial;
 
-  function commit(next: Mark[], stillSelected = -1) {
-    if (JSON.stringify(next) !== JSON.stringify(marks)) setSteps([...steps, next]);
-    setSelected(stillSelected);
+  function commit(next: Mark[]) {
+    setSteps([...steps, next]);
+    setSelected(undefined);
   }
 
-  const changing = (index: number, change: (mark: Mark) => Mark) =>
-    marks.map((mark, each) => (each === index ? change(mark) : mark));
+  function replace(old: Mark, changed: Mark) {
+    if (JSON.stringify(changed) === JSON.stringify(old)) return;
+    commit(marks.map(mark => (mark === old ? changed : mark)));
+    setSelected(changed);
+  }
 
   function startDrag(from: Point, shown: Size): Drag | undefined {
     if (tool === 'move') {
-      const index = markAt(marks, from, shown);
-      setSelected(index);
-      const preview = (to: Point) =>
-        changing(index, mark => moveMark(mark, to.x - from.x, to.y - from.y));
-      return index < 0 ? undefined : { preview, finish: to => commit(preview(to), index) };
+      const lifts = marks[markAt(marks, from, shown)];
+      setSelected(lifts);
+      if (!lifts) return undefined;
+      const preview = (to: Point) => moveMark(lifts, to.x - from.x, to.y - from.y);
+      return { lifts, preview, finish: to => replace(lifts, preview(to)) };
     }
     if (marks.length >= MAX_MARKS) {
       toast({ text: t('photos.tooManyMarks', { limit: MAX_MARKS }), isError: true });
       return undefined;
     }
     if (tool === 'text') return { finish: setTextAt };
-    const preview = (to: Point) => marks.concat(markFromDrag(tool, color, from, to, shown) ?? []);
-    return { preview, finish: to => commit(preview(to)) };
+    const preview = (to: Point) => markFromDrag(tool, color, from, to, shown);
+    const add = (mark: Mark | null) => mark && commit([...marks, mark]);
+    return { preview, finish: to => add(preview(to)) };
   }
 
   return {
@@ -54,24 +58,21 @@ export function useMarkEditor(initial: Mark[]) {
     startDrag,
     chooseTool(next: Tool) {
       setTool(next);
-      setSelected(-1);
+      setSelected(undefined);
     },
     chooseColor(next: MarkColor) {
       setColor(next);
-      commit(
-        changing(selected, mark => ({ ...mark, color: next })),
-        selected,
-      );
+      if (selected) replace(selected, { ...selected, color: next });
     },
     answerText(value?: string) {
       if (value && textAt) commit([...marks, textMark(value, color, textAt)]);
       setTextAt(undefined);
     },
-    deleteSelected: () => commit(marks.filter((_mark, index) => index !== selected)),
+    deleteSelected: () => commit(marks.filter(mark => mark !== selected)),
     clear: () => commit([]),
     undo() {
       setSteps(steps.slice(0, -1));
-      setSelected(-1);
+      setSelected(undefined);
     },
   };
 }

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { PlainPage } from '../../components/PlainPage';
 import { AppText, Column, GlassCard, IconTile, Row } from '../../components/ui';
+import { useText } from '../../text';
 
 const KINDS = [
   ['location', 'mapPin'],
@@ -10,7 +10,7 @@ const KINDS = [
 ] as const;
 
 export function PrivacyScreen() {
-  const { t } = useTranslation();
+  const { t } = useText();
   return (
     <PlainPage title={t('privacy.title')}>
       <AppText>{t('privacy.lead')}</AppText>

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { LANGUAGE_CHOICES, languageFor } from '../../../locales';
+import { LANGUAGE_CHOICES } from '../../../locales';
 import {
   AppText,
   Button,
@@ -18,11 +17,12 @@ import {
 import { useDevice, useIsOnline, useRuntime, useUser, useWorkspace } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useGoTo } from '../../navigation/routes';
+import { useText } from '../../text';
 import { NotSentCard } from './components/NotSentCard';
 import { UploadsCard } from './components/UploadsCard';
 
 export function ProfileScreen() {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useText();
   const { account, chooseLanguage } = useRuntime();
   const { store } = useWorkspace();
   const { build } = useDevice();
@@ -63,7 +63,7 @@ export function ProfileScreen() {
         <GlassCard title={t('profile.language')}>
           <ChoiceCards
             label={t('profile.language')}
-            value={languageFor(i18n.language)}
+            value={language}
             choices={LANGUAGE_CHOICES}
             onChange={chooseLanguage}
           />

@@ -1,5 +1,4 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { useTranslation } from 'react-i18next';
 import { formatMoment } from '../../../locales/dateText';
 import { useTransitFile } from '../../api/files/hooks';
 import { useConfirm } from '../../components/ui';
@@ -7,11 +6,12 @@ import type { NamedFile } from '../../device/files';
 import { useDevice, useWorkspace } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import type { QueueEntry } from '../../redux/queue/entry';
+import { useText } from '../../text';
 import { describeEntry } from './entryText';
 
 /** What a user can do with work that the server has not taken. */
 export function useEntryActions(caseNo: string, entries: QueueEntry[]) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { system, files } = useDevice();
   const { work, places } = useWorkspace();
   const toFile = useTransitFile();

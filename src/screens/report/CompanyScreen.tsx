@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { companyFieldsSchema, type Company } from '../../../domain/schemas/company';
 import { useCompany, useSaveCompany } from '../../api/company/hooks';
 import { FormInput } from '../../components/form/fields';
@@ -9,10 +8,11 @@ import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { useSubmit } from '../../components/form/useSubmit';
 import { LoadingPage } from '../../components/PlainPage';
 import { AppText, Button, GlassCard, useToast } from '../../components/ui';
+import { useText } from '../../text';
 import { LogoCard } from './components/LogoCard';
 
 function CompanyForm({ logoKey, ...details }: Company) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const toast = useToast();
   const saveCompany = useSaveCompany();
   const form = useForm({ resolver: zodResolver(companyFieldsSchema), defaultValues: details });
@@ -49,7 +49,7 @@ function CompanyForm({ logoKey, ...details }: Company) {
 }
 
 export function CompanyScreen() {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { data, error, refetch } = useCompany();
   return data ? (
     <CompanyForm {...data} />

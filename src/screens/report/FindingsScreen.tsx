@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Case } from '../../../domain/schemas/case';
 import { findingsSchema } from '../../../domain/schemas/caseInput';
@@ -14,9 +13,10 @@ import { useSubmit } from '../../components/form/useSubmit';
 import { Button, GlassCard } from '../../components/ui';
 import { WithCase } from '../../components/WithCase';
 import type { ScreenProps } from '../../navigation/routes';
+import { useText } from '../../text';
 
 function FindingsForm({ record }: { record: Case }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const change = useSharedChange(record);
   const [opened] = useState({ findings: record.findings, recommendations: record.recommendations });
   const form = useForm({

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import type { Case } from '../../../domain/schemas/case';
 import { signOffInputSchema, type Strokes } from '../../../domain/schemas/signOff';
@@ -14,10 +13,11 @@ import { AppText, Button, GlassCard, Labelled } from '../../components/ui';
 import { WithCase } from '../../components/WithCase';
 import { useWorkspace } from '../../hooks/contexts';
 import type { ScreenProps } from '../../navigation/routes';
+import { useText } from '../../text';
 import { SignaturePad } from './components/SignaturePad';
 
 function SignOffForm({ record }: { record: Case }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { work } = useWorkspace();
   // What the occupant was shown, even if the office edits the case while they sign.
   const [recordDigest] = useState(() => digestOfRecord(record));

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Refusal } from '../../../domain/errors';
 import { staffFieldsSchema, type StaffFields } from '../../../domain/schemas/user';
 import { useEditStaff, useStaff } from '../../api/staff/hooks';
@@ -12,12 +11,13 @@ import { useSubmit } from '../../components/form/useSubmit';
 import { LoadingPage } from '../../components/PlainPage';
 import { Button } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
+import { useText } from '../../text';
 import { AccountActions, type AccountProps } from './components/AccountActions';
 import { StaffInputs } from './components/StaffInputs';
 import { TemporaryPassword, type Handover } from './components/TemporaryPassword';
 
 function StaffEditor({ member, onReset }: AccountProps) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const editStaff = useEditStaff();
   const { id, name, email, phone, role } = member;
   const [opened] = useState({ name, email, phone, role });
@@ -41,7 +41,7 @@ function StaffEditor({ member, onReset }: AccountProps) {
 }
 
 export function EditStaffScreen({ route }: ScreenProps<'EditStaff'>) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { data, error, refetch } = useStaff();
   const [handover, setHandover] = useState<Handover>();
   const member = data?.find(each => each.id === route.params.userId);

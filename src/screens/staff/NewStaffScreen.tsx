@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { staffFieldsSchema, type StaffFields } from '../../../domain/schemas/user';
 import { useAddStaff } from '../../api/staff/hooks';
@@ -9,11 +8,12 @@ import { FormPage } from '../../components/form/FormPage';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Button } from '../../components/ui';
+import { useText } from '../../text';
 import { StaffInputs } from './components/StaffInputs';
 import { TemporaryPassword, type Handover } from './components/TemporaryPassword';
 
 function NewStaffForm({ onCreated }: { onCreated: (handover: Handover) => void }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const addStaff = useAddStaff();
   const [id] = useState(() => newId());
   const form = useForm<StaffFields>({

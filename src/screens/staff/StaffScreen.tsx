@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStaff } from '../../api/staff/hooks';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
@@ -7,11 +6,12 @@ import { ADD_BUTTON_CLEARANCE, AddButton, Page, pageStyles, TabTitle } from '../
 import { useWorkspace } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useGoTo } from '../../navigation/routes';
+import { useText } from '../../text';
 import { space } from '../../theme';
 import { StaffCard } from './components/StaffCard';
 
 export function StaffScreen() {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const { data, error, refetch } = useStaff();
   const [refresh, isRefreshing] = useAction(useWorkspace().refresh);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LANGUAGE_NAMES } from '../../../../locales';
 import { AppText, Chip, Column, GlassCard, Page, PageScroll, Row } from '../../../components/ui';
 import { useRuntime } from '../../../hooks/contexts';
+import { useText } from '../../../text';
 import { space } from '../../../theme';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 
 export function AuthPage({ emblem, title, subtitle, footer, children }: Props) {
   const { chooseLanguage } = useRuntime();
-  const other = useTranslation().i18n.language === 'en' ? 'zh-HK' : 'en';
+  const other = useText().language === 'en' ? 'zh-HK' : 'en';
   return (
     <Page backdrop="signIn">
       <PageScroll contentContainerStyle={styles.page}>

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { problem } from '../../../../domain/problems';
 import {
@@ -12,6 +11,7 @@ import { useChangePassword } from '../../../api/auth/hooks';
 import { FailureStrip } from '../../../components/FailureNotices';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { AppText, Button, Column, Icon, Row } from '../../../components/ui';
+import { useText } from '../../../text';
 import { colors } from '../../../theme';
 import { PasswordInput } from './PasswordInput';
 
@@ -41,7 +41,7 @@ export function PasswordForm({
   asksCurrent: boolean;
   onDone?: () => void;
 }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const changePassword = useChangePassword();
   const form = useForm({
     resolver: zodResolver(schema),

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormInput, type Bound } from '../../../components/form/fields';
 import { IconButton, type InputFieldProps } from '../../../components/ui';
+import { useText } from '../../../text';
 
 export function PasswordInput<Values extends FieldValues, Output>(
   props: Bound<Values, Output> & InputFieldProps,
 ) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const [isShown, setIsShown] = useState(false);
   return (
     <FormInput

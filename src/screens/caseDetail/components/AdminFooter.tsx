@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isOffered } from '../../../../domain/access';
 import type { Case } from '../../../../domain/schemas/case';
 import { cancelSchema, returnSchema } from '../../../../domain/schemas/caseInput';
@@ -18,12 +17,13 @@ import {
 import { useUser } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
 import { useGoTo } from '../../../navigation/routes';
+import { useText } from '../../../text';
 import { AssignForm } from '../../cases/components/AssignForm';
 
 type Step = 'assign' | 'return' | 'close' | 'cancel';
 
 export function AdminFooter({ record, onReviewed }: { record: Case; onReviewed: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const toast = useToast();
   const confirm = useConfirm();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Case } from '../../../../domain/schemas/case';
 import { firstPhoneNumber } from '../../../../domain/typedInput';
 import { formatDate, formatDayAndTime } from '../../../../locales/dateText';
@@ -14,10 +13,11 @@ import {
 } from '../../../components/ui';
 import { useDevice, useIsAdmin } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
+import { useText } from '../../../text';
 import { CaseBadges, STATUS_TONES } from '../../cases/components/CaseBadges';
 
 function Contact({ label, name, phone }: { label: string; name: string; phone: string }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { system } = useDevice();
   const [dial] = useAction((number: string) => system.dial(number));
   const number = firstPhoneNumber(phone);
@@ -37,7 +37,7 @@ function Contact({ label, name, phone }: { label: string; name: string; phone: s
 }
 
 export function CaseHead({ record, today }: { record: Case; today: string }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const isAdmin = useIsAdmin();
   const { status, cancelReason, returnComment, nextVisitAt } = record;
   return (

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SECOND } from '../../../../domain/dates';
 import { isLowAccuracy } from '../../../../domain/location';
 import type { Case } from '../../../../domain/schemas/case';
@@ -8,6 +7,7 @@ import { AppText, Button, Column, Strip, SwitchRow, useToast } from '../../../co
 import { FIX_DEADLINE, type LocationResult } from '../../../device/location';
 import { useWorkspace } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
+import { useText } from '../../../text';
 import { accuracyText } from '../locationText';
 
 // A sheet left open while walking to the flat would otherwise record where it was opened.
@@ -39,7 +39,7 @@ function useLocationPreview(isWanted: boolean) {
 }
 
 function LocationStatus({ preview }: { preview?: LocationResult }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   if (!preview) return <Strip tone="blue" icon="mapPin" text={t('checkIn.locating')} />;
   if (preview.status !== 'recorded')
     return <Strip tone="grey" icon="mapPin" text={t('checkIn.notRecorded')} />;
@@ -55,7 +55,7 @@ function LocationStatus({ preview }: { preview?: LocationResult }) {
 }
 
 export function CheckInForm({ record, onDone }: { record: Case; onDone: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { work, now } = useWorkspace();
   const toast = useToast();
   const [recordsLocation, setRecordsLocation] = useState(true);

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { formatDayAndTime } from '../../../../locales/dateText';
 import { QueueTag } from '../../../components/QueueTag';
 import { AppText, Column, IconTile, Row } from '../../../components/ui';
+import { useText } from '../../../text';
 import { accuracyText } from '../locationText';
 import { entryAbout } from '../pending';
 import { CasePart, type PartProps } from './CasePart';
@@ -14,7 +14,7 @@ export function CheckInsPart({
   canEdit,
   onCheckIn,
 }: PartProps & { onCheckIn: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const hasAny = record.checkIns.length > 0;
   return (
     <CasePart

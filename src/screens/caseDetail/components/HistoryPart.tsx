@@ -1,15 +1,15 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { HistoryEntry } from '../../../../domain/schemas/history';
 import { formatDayAndTime } from '../../../../locales/dateText';
 import { AppText, Column, FoldedList, Pill, Row } from '../../../components/ui';
+import { useText } from '../../../text';
 import { colors, radii, space } from '../../../theme';
 import { historyDetailText } from '../historyText';
 import { CasePart, type PartProps } from './CasePart';
 
 const Line = memo(function Line({ line, today }: { line: HistoryEntry; today: string }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const detail = historyDetailText(t, line);
   const actor = line.actorId ? line.actorName : t('history.operator');
   return (
@@ -36,7 +36,7 @@ const Line = memo(function Line({ line, today }: { line: HistoryEntry; today: st
 });
 
 export function HistoryPart({ record, today }: PartProps) {
-  const { t } = useTranslation();
+  const { t } = useText();
   return (
     <CasePart title={t('history.title')}>
       <FoldedList rows={[...record.history].reverse()} first={5}>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { isOffered } from '../../../../domain/access';
 import { problem } from '../../../../domain/problems';
@@ -11,13 +10,14 @@ import { QueueTag } from '../../../components/QueueTag';
 import { Sheet } from '../../../components/Sheet';
 import { AppText, Column, InitialsTile, Pill, Row } from '../../../components/ui';
 import { useUser } from '../../../hooks/contexts';
+import { useText } from '../../../text';
 import { entryAbout } from '../pending';
 import { CasePart, type PartProps } from './CasePart';
 
 const noteText = noteInputSchema.shape.text.unwrap().min(1, problem('required'));
 
 export function NotesPart({ record, pending, today }: PartProps) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const change = useSharedChange(record);
   const canAdd = isOffered(record, 'addNote', useUser());
   const [draftId, setDraftId] = useState<string>();

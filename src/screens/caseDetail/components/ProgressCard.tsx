@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { countDistinctItems } from '../../../../domain/items';
 import type { Case } from '../../../../domain/schemas/case';
 import { AppText, BlueCard, Row, Track } from '../../../components/ui';
+import { useText } from '../../../text';
 
 export function ProgressCard({ record }: { record: Case }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const numbers = { done: countDistinctItems(record.items), required: record.requiredItems };
   return (
     <BlueCard>

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { PageFooter, Strip } from '../../../components/ui';
 import type { WorkingCase } from '../../../sync/replay';
+import { useText } from '../../../text';
 
 /** Says why a case offers no actions. */
 export function StatusFooter({ record, pending }: WorkingCase) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const ahead = pending.findIndex(entry => entry.op === 'submit');
   const submitted =
     ahead < 0 ? (

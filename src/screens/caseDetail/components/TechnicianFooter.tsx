@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   missingForSubmit,
@@ -22,6 +21,7 @@ import {
 } from '../../../components/ui';
 import { useWorkspace } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
+import { useText } from '../../../text';
 import { colors, space, TOUCH } from '../../../theme';
 import { KIND_ICONS } from '../../items/itemText';
 
@@ -37,7 +37,7 @@ interface Props {
 }
 
 export function TechnicianFooter({ record, onFix }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { work } = useWorkspace();
   const toast = useToast();
   const [isBlocked, setIsBlocked] = useState(false);

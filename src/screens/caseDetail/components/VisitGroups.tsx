@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Case } from '../../../../domain/schemas/case';
 import { visitsOf, type Visit } from '../../../../domain/visits';
 import { formatDay } from '../../../../locales/dateText';
 import { AppText, Column } from '../../../components/ui';
+import { useText } from '../../../text';
 
 interface Props {
   record: Case;
@@ -14,7 +14,7 @@ interface Props {
 
 /** Newest visit first. A case with a single visit needs no heading. */
 export function VisitGroups({ record, today, collection, children }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const visits = visitsOf(record);
   return visits
     .filter(visit => visit[collection].length > 0)

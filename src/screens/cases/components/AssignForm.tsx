@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { CaseSummary } from '../../../../domain/schemas/case';
 import { bulkAssignmentSchema } from '../../../../domain/schemas/office';
 import { useStaff } from '../../../api/staff/hooks';
@@ -8,6 +7,7 @@ import { FailureStrip } from '../../../components/FailureNotices';
 import { FormPicker } from '../../../components/form/fields';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { Button, Strip } from '../../../components/ui';
+import { useText } from '../../../text';
 import { takesFromSomeone, useAssigneeChoices } from '../useAssigneeChoices';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function AssignForm({ rows, saveLabel, onAssign }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const staff = useStaff();
   const choices = useAssigneeChoices({ value: '', label: t('caseDetail.chooseTechnician') });
   const form = useForm({

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { isOverdue } from '../../../../domain/due';
 import type { CaseStatus, CaseSummary } from '../../../../domain/schemas/case';
 import { Pill } from '../../../components/ui';
+import { useText } from '../../../text';
 import type { Tone } from '../../../theme';
 
 export const STATUS_TONES: Record<CaseStatus, Tone> = {
@@ -14,7 +14,7 @@ export const STATUS_TONES: Record<CaseStatus, Tone> = {
 };
 
 export function CaseBadges({ record, today }: { record: CaseSummary; today: string }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const isOpen = record.status !== 'closed';
   return (
     <>

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { hongKongDate } from '../../../../domain/dates';
 import { isPending } from '../../../../domain/due';
@@ -7,6 +6,7 @@ import type { CaseSummary } from '../../../../domain/schemas/case';
 import { formatDay, formatDayAndTime } from '../../../../locales/dateText';
 import { AppText, Fact, Hairline, Icon, Pill, Row, TappableCard } from '../../../components/ui';
 import { useIsAdmin, useUserState, useWorkspace } from '../../../hooks/contexts';
+import { useText } from '../../../text';
 import { colors } from '../../../theme';
 import { CaseBadges } from './CaseBadges';
 
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export const CaseCard = memo(function CaseCard({ row, today, isOpen, isTicked, onPress }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { selectCases } = useWorkspace();
   const isAdmin = useIsAdmin();
   const waiting = useUserState(state => selectCases(state).get(row.id)?.pending.length ?? 0);

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { addDays } from '../../../../domain/dates';
 import type { Case } from '../../../../domain/schemas/case';
@@ -13,6 +12,7 @@ import { useLeaveGuard } from '../../../components/form/useLeaveGuard';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { Button, Chip, ChipRow, ChoiceCards, GlassCard, Strip } from '../../../components/ui';
 import { useToday } from '../../../hooks/useToday';
+import { useText } from '../../../text';
 import { caseFormSchema, caseFormValuesOf, type CaseFormOutput } from '../caseFormValues';
 import { takesFromSomeone, useAssigneeChoices } from '../useAssigneeChoices';
 import { CountStepper } from './CountStepper';
@@ -30,7 +30,7 @@ interface Props {
 }
 
 export function CaseForm({ record, onSave }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const today = useToday();
   const [opened] = useState(() => caseFormValuesOf(record));
   const form = useForm({ resolver: zodResolver(caseFormSchema), defaultValues: opened });

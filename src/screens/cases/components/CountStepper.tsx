@@ -1,9 +1,9 @@
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { clamp } from '../../../../domain/marks';
 import { parseDecimal } from '../../../../domain/typedInput';
 import { useField, type Bound } from '../../../components/form/fields';
 import { IconButton, InputField, type FieldProps } from '../../../components/ui';
+import { useText } from '../../../text';
 
 export function CountStepper<Values extends FieldValues, Output>({
   control,
@@ -11,7 +11,7 @@ export function CountStepper<Values extends FieldValues, Output>({
   max,
   ...wording
 }: Bound<Values, Output> & FieldProps & { max: number }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { onChange, ...field } = useField({ control, name });
   const step = (by: number) => () =>
     onChange(String(clamp(Math.round(parseDecimal(field.value) ?? 0) + by, 1, max)));

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useFormState, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormDate, FormInput } from '../../../components/form/fields';
 import { GlassCard, MenuRow } from '../../../components/ui';
+import { useText } from '../../../text';
 import type { CaseFormOutput, CaseFormValues } from '../caseFormValues';
 
 const FIELDS = [
@@ -20,7 +20,7 @@ export function ExtraFields({
 }: {
   control: Control<CaseFormValues, unknown, CaseFormOutput>;
 }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { defaultValues } = useFormState({ control });
   const [isOpen, setIsOpen] = useState(FIELDS.some(name => defaultValues?.[name]));
   return isOpen ? (

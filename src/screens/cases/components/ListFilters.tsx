@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CaseFilter } from '../../../../domain/schemas/caseFilter';
 import { Chip, ChipRow } from '../../../components/ui';
 import { useIsAdmin } from '../../../hooks/contexts';
+import { useText } from '../../../text';
 import { TechnicianFilter } from './TechnicianFilter';
 
 // The overview leads to lists that have no standing chip. Theirs shows while it applies.
@@ -19,7 +19,7 @@ interface Props extends Omit<CaseFilter, 'q'> {
 }
 
 export const ListFilters = memo(function ListFilters({ onChange, ...filter }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const isAdmin = useIsAdmin();
   return (
     <ChipRow>

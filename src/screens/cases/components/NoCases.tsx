@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { BlankState, Button } from '../../../components/ui';
 import { useIsAdmin } from '../../../hooks/contexts';
 import { useGoTo } from '../../../navigation/routes';
+import { useText } from '../../../text';
 
 export function NoCases({ onClearFilter }: { onClearFilter?: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const isAdmin = useIsAdmin();
   if (onClearFilter) {

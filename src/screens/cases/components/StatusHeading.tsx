@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SEARCH_COUNT_LIMIT } from '../../../../domain/schemas/caseFilter';
 import { AppText, Icon, Pill, Row, Tappable } from '../../../components/ui';
+import { useText } from '../../../text';
 import { colors, TOUCH } from '../../../theme';
 import type { CaseSection } from '../useCaseSections';
 import { STATUS_TONES } from './CaseBadges';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function StatusHeading({ section: { key, count, isOpen }, isSearch, onToggle }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const isCapped = isSearch && count > SEARCH_COUNT_LIMIT;
   return (
     <Tappable

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../../api/staff/hooks';
 import { Sheet } from '../../../components/Sheet';
 import { Chip, ChipRow } from '../../../components/ui';
+import { useText } from '../../../text';
 
 interface Props {
   value?: string;
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function TechnicianFilter({ value, onChange }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const [isOpen, setIsOpen] = useState(false);
   const technicians = useStaff().data?.filter(member => member.role === 'technician') ?? [];
   const label =

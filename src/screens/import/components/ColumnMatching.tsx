@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   IMPORT_FIELDS,
   type ImportColumn,
   type ImportField,
 } from '../../../../domain/schemas/spreadsheet';
 import { Button, Fact, GlassCard, PickerField } from '../../../components/ui';
+import { useText } from '../../../text';
 
 const HEADING_LINES_OFFERED = 10;
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function ColumnMatching({ columns, headingLine, onHeadingLine, onMatch }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const [isEditing, setIsEditing] = useState(!columns.some(each => each.field === 'siteAddress'));
   const nameOf = ({ heading, letter }: ImportColumn) => heading || t('importer.column', { letter });
   const choices = [

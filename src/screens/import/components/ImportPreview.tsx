@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   IMPORT_ENCODINGS,
   type ImportEncoding,
@@ -26,12 +25,13 @@ import {
 } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
 import { useGoTo } from '../../../navigation/routes';
+import { useText } from '../../../text';
 import { ColumnMatching } from './ColumnMatching';
 import type { Source } from './ImportSource';
 import { PreviewRows } from './PreviewRows';
 
 export function ImportPreview({ file, title, onBack }: Source & { onBack: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const toast = useToast();
   const [encoding, setEncoding] = useState<ImportEncoding>();

@@ -1,5 +1,4 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { useTranslation } from 'react-i18next';
 import { Refusal } from '../../../../domain/errors';
 import { MAX_IMPORT_BYTES } from '../../../../domain/schemas/spreadsheet';
 import { useDownload, useTransitFile } from '../../../api/files/hooks';
@@ -9,6 +8,7 @@ import { AppText, Button, GlassCard, InputField } from '../../../components/ui';
 import type { NamedFile } from '../../../device/files';
 import { useDevice } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
+import { useText } from '../../../text';
 import { spreadsheetFile } from '../../office/spreadsheetFile';
 
 // The server tells a workbook from text by its bytes, so the user's file name is only shown.
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function ImportSource({ pasted, onPaste, onChoose }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { system, files } = useDevice();
   const toFile = useTransitFile();
   const download = useDownload();

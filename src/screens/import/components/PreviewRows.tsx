@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ImportRow } from '../../../../domain/schemas/spreadsheet';
 import { formatDate, formatMoment } from '../../../../locales/dateText';
 import {
@@ -14,6 +13,7 @@ import {
   Pill,
   Row,
 } from '../../../components/ui';
+import { useText } from '../../../text';
 
 const TONES = { invalid: 'red', skipped: 'grey', ready: 'green' } as const;
 type Fate = keyof typeof TONES;
@@ -35,7 +35,7 @@ function asRead(t: TFunction, { case: fields, cells = {} }: ImportRow) {
 }
 
 function PreviewRow({ row }: { row: ImportRow }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { siteAddress, ...others } = asRead(t, row);
   const fate = fateOf(row);
   return (
@@ -59,7 +59,7 @@ function PreviewRow({ row }: { row: ImportRow }) {
 }
 
 export function PreviewRows({ rows }: { rows: ImportRow[] }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const [chosen, setChosen] = useState<Fate>();
   const groups = (Object.keys(TONES) as Fate[])
     .map(fate => ({ fate, rows: rows.filter(row => fateOf(row) === fate) }))

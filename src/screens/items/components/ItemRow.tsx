@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   formatReading,
@@ -11,13 +10,14 @@ import type { ReportItem } from '../../../../domain/schemas/item';
 import { QueueTag } from '../../../components/QueueTag';
 import { AppText, Column, Icon, IconTile, Pill, Row, Tappable } from '../../../components/ui';
 import type { QueueEntry } from '../../../redux/queue/entry';
+import { useText } from '../../../text';
 import { colors, glass, radii, space } from '../../../theme';
 import { KIND_ICONS, summariseItem } from '../itemText';
 import type { Trend } from '../trends';
 import { TrendLine } from './TrendLine';
 
 function Movement({ previous, change, values }: Trend) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const numbers = { amount: Math.abs(change ?? 0), value: formatReading(previous) };
   const direction = (['down', 'same', 'up'] as const)[Math.sign(change ?? NaN) + 1] ?? 'was';
   return (
@@ -39,7 +39,7 @@ interface Props {
 }
 
 export const ItemRow = memo(function ItemRow({ item, trend, photoCount, entry, onEdit }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const isHigh = isHighMoisture(item);
   const content = (
     <>

@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useGoTo } from '../../../navigation/routes';
+import { useText } from '../../../text';
 import { CasePart, type PartProps } from '../../caseDetail/components/CasePart';
 import { VisitGroups } from '../../caseDetail/components/VisitGroups';
 import { entryAbout } from '../../caseDetail/pending';
@@ -9,7 +9,7 @@ import { ItemRow } from './ItemRow';
 import { QuickAdd } from './QuickAdd';
 
 export function ItemsPart({ record, pending, today, canEdit }: PartProps) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const { id: caseId, items, photos } = record;
   const trends = useMemo(() => trendsById(items), [items]);

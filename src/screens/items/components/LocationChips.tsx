@@ -1,6 +1,6 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState } from 'react';
 import { Chip, ChipRow } from '../../../components/ui';
+import { useText } from '../../../text';
 
 const ROOMS = [
   'bathroom',
@@ -14,8 +14,12 @@ const ROOMS = [
 const SURFACES = ['ceiling', 'wall', 'floor', 'window', 'pipe', 'externalWall'] as const;
 
 /** Names a seepage location in two taps: the room, then the surface. */
-export function LocationChips({ onChoose }: { onChoose: (location: string) => void }) {
-  const { t } = useTranslation();
+export const LocationChips = memo(function LocationChips({
+  onChoose,
+}: {
+  onChoose: (location: string) => void;
+}) {
+  const { t } = useText();
   const [room, setRoom] = useState<string>();
 
   function chooseSurface(surface: string) {
@@ -38,4 +42,4 @@ export function LocationChips({ onChoose }: { onChoose: (location: string) => vo
       <Chip label={t('items.noSeepage')} onPress={() => onChoose(t('items.noSeepage'))} />
     </ChipRow>
   );
-}
+});

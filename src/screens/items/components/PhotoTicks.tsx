@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Photo } from '../../../../domain/schemas/photo';
 import { AppText, GlassCard, Pill, Tappable } from '../../../components/ui';
+import { useText } from '../../../text';
 import { gridStyles } from '../../photos/components/gridStyles';
 import { Thumbnail } from '../../photos/components/Thumbnail';
 
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function PhotoTicks({ photos, isTicked, onToggle }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   return (
     <GlassCard title={t('items.linkedPhotos')}>
       <AppText variant="meta" color="secondary">

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { v4 as newId } from 'uuid';
 import { readingsToRepeat } from '../../../../domain/readings';
@@ -8,6 +7,7 @@ import { READING_TYPES, type ItemContent } from '../../../../domain/schemas/item
 import { Sheet } from '../../../components/Sheet';
 import { AppText, Chip, ChipRow, GlassCard } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
+import { useText } from '../../../text';
 import { space } from '../../../theme';
 import { itemFormSchema, itemFormValuesOf } from '../itemFormValues';
 import { useQuickSave } from '../useQuickSave';
@@ -16,11 +16,14 @@ import { QuickReadingForm, type ReadingRun } from './QuickReadingForm';
 
 /** The items of an ordinary visit, with no editor and no typing but digits. */
 export function QuickAdd({ record, today }: { record: Case; today: string }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const save = useQuickSave(record);
   const [run, setRun] = useState<ReadingRun>();
-  const [add] = useAction((content: Partial<ItemContent> & Pick<ItemContent, 'kind'>) =>
-    save(itemFormSchema.parse(itemFormValuesOf({ ...content, id: newId() }))),
+  const add = (content: Partial<ItemContent> & Pick<ItemContent, 'kind'>) =>
+    save(itemFormSchema.parse(itemFormValuesOf({ ...content, id: newId() })));
+  const [addToday] = useAction(() => add({ kind: 'inspection_date', inspectionDate: today }));
+  const [addLocation] = useAction((seepageLocation: string) =>
+    add({ kind: 'seepage_location', seepageLocation }),
   );
   const hasTodaysDate = record.items.some(item => item.inspectionDate === today);
   const repeats = readingsToRepeat(record.items, today);
@@ -30,19 +33,13 @@ export function QuickAdd({ record, today }: { record: Case; today: string }) {
     <GlassCard style={styles.card}>
       {hasTodaysDate ? null : (
         <ChipRow>
-          <Chip
-            icon="calendarCheck"
-            label={t('items.inspectedToday')}
-            onPress={() => add({ kind: 'inspection_date', inspectionDate: today })}
-          />
+          <Chip icon="calendarCheck" label={t('items.inspectedToday')} onPress={addToday} />
         </ChipRow>
       )}
       <AppText variant="meta" color="secondary">
         {t('items.whereIsSeepage')}
       </AppText>
-      <LocationChips
-        onChoose={seepageLocation => add({ kind: 'seepage_location', seepageLocation })}
-      />
+      <LocationChips onChoose={addLocation} />
       <AppText variant="meta" color="secondary">
         {t('items.takeReading')}
       </AppText>

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { contentOf } from '../../../../domain/items';
 import { formatReading, unitOf, type Reading } from '../../../../domain/readings';
@@ -12,6 +11,7 @@ import { FormInput } from '../../../components/form/fields';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { useSheetGuard } from '../../../components/Sheet';
 import { AppText, Button, ButtonRow, Chip, ChipRow, Column, Row } from '../../../components/ui';
+import { useText } from '../../../text';
 import { itemFormSchema, itemFormValuesOf } from '../itemFormValues';
 import { nextNewPoint } from '../readingPlans';
 import { useQuickSave } from '../useQuickSave';
@@ -29,7 +29,7 @@ interface Props {
 }
 
 export function QuickReadingForm({ record, run, onDone }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const save = useQuickSave(record);
   const [step, setStep] = useState(0);
   const repeats = Array.isArray(run) ? run : undefined;

@@ -1,5 +1,4 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { UNIT_OF_TYPE } from '../../../../domain/readings';
 import {
   READING_TYPES,
@@ -9,6 +8,7 @@ import {
 } from '../../../../domain/schemas/item';
 import { AS_TYPED, FormInput, FormPicker } from '../../../components/form/fields';
 import { Chip, ChipRow, Labelled } from '../../../components/ui';
+import { useText } from '../../../text';
 import type { ItemFormValues } from '../itemFormValues';
 import { ReadingValueField } from './ReadingValueField';
 
@@ -17,7 +17,7 @@ export function ReadingFields({
 }: {
   form: UseFormReturn<ItemFormValues, unknown, ItemInput>;
 }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { control } = form;
   const [type, unit] = form.watch(['readingType', 'readingUnit']);
   const isChosen = (each: ReadingType) => each === type && UNIT_OF_TYPE[each] === unit;

@@ -1,8 +1,8 @@
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { READING_QUALIFIERS, type ItemInput } from '../../../../domain/schemas/item';
 import { FormInput } from '../../../components/form/fields';
 import { Chip, ChipRow, Column } from '../../../components/ui';
+import { useText } from '../../../text';
 import type { ItemFormValues } from '../itemFormValues';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 
 /** A phone's number pad has no minus sign and no bounds, so they are keys here. */
 export function ReadingValueField({ control, unit, autoFocus }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const value = useController({ control, name: 'readingValue' }).field;
   const qualifier = useController({ control, name: 'readingQualifier' }).field;
   const unsigned = value.value.trim().replace(/^[-−－]/, '');

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hongKongTime } from '../../../../domain/dates';
 import type { AlertKind, CaseAlert } from '../../../../domain/schemas/alert';
@@ -12,6 +11,7 @@ import {
   Tappable,
   type IconName,
 } from '../../../components/ui';
+import { useText } from '../../../text';
 import { colors, radii, space, type Tone } from '../../../theme';
 
 const LOOKS: Record<AlertKind, { icon: IconName; tone: Tone }> = {
@@ -30,7 +30,7 @@ interface Props {
 }
 
 export function AlertCard({ alert, onOpen, onMarkRead }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   return (
     <GlassCard style={[styles.card, !alert.read && styles.unread]}>
       <Tappable onPress={onOpen} style={styles.body}>

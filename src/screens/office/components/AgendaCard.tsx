@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { hongKongTime } from '../../../../domain/dates';
 import type { Overview } from '../../../../domain/schemas/office';
 import { formatDay } from '../../../../locales/dateText';
 import { AppText, Column, FoldedList, GlassCard, MenuRow, Pill, Row } from '../../../components/ui';
 import { useGoTo } from '../../../navigation/routes';
+import { useText } from '../../../text';
 
 export function AgendaCard({ agenda, today }: Pick<Overview, 'agenda'> & { today: string }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   return (
     <GlassCard title={t('office.comingWeek')}>

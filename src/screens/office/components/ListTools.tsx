@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CaseFilter } from '../../../../domain/schemas/caseFilter';
 import { SPREADSHEET_FORMATS } from '../../../../domain/schemas/spreadsheet';
 import { useDownload } from '../../../api/files/hooks';
@@ -8,11 +7,12 @@ import { Sheet } from '../../../components/Sheet';
 import { IconButton, MenuRow } from '../../../components/ui';
 import { useToday } from '../../../hooks/useToday';
 import { useGoTo } from '../../../navigation/routes';
+import { useText } from '../../../text';
 import { isFiltered } from '../../cases/sections';
 import { spreadsheetFile } from '../spreadsheetFile';
 
 function ExportRows({ filter, onDone }: { filter: CaseFilter; onDone: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const name = `tidemark-cases-${useToday()}`;
   const download = useDownload();
   return (
@@ -36,7 +36,7 @@ function ExportRows({ filter, onDone }: { filter: CaseFilter; onDone: () => void
 }
 
 export function ListTools({ filter, onSelect }: { filter: CaseFilter; onSelect: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const [isOpen, setIsOpen] = useState(false);
   const close = () => setIsOpen(false);

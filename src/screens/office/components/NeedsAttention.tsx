@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Overview } from '../../../../domain/schemas/office';
 import { formatDate } from '../../../../locales/dateText';
 import { AppText, BlueCard, ButtonRow, Column, Icon, Row, Tappable } from '../../../components/ui';
 import { useGoTo } from '../../../navigation/routes';
+import { useText } from '../../../text';
 import { colors, radii, space } from '../../../theme';
 
 const QUEUES = [
@@ -14,7 +14,7 @@ const QUEUES = [
 ] as const;
 
 export function NeedsAttention({ overview, today }: { overview: Overview; today: string }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   return (
     <BlueCard>

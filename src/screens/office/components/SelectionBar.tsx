@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CaseSummary } from '../../../../domain/schemas/case';
 import { useAssignCases } from '../../../api/office/hooks';
 import { Sheet } from '../../../components/Sheet';
 import { AppText, Button, ButtonRow, PageFooter, Row, useToast } from '../../../components/ui';
+import { useText } from '../../../text';
 import { AssignForm } from '../../cases/components/AssignForm';
 import type { Selection } from '../useSelection';
 
 export function SelectionBar({ selection, shown }: { selection: Selection; shown: CaseSummary[] }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const toast = useToast();
   const assignCases = useAssignCases();
   const [isChoosing, setIsChoosing] = useState(false);

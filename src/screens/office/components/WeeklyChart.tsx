@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 import type { Overview } from '../../../../domain/schemas/office';
 import { formatDate } from '../../../../locales/dateText';
 import { AppText, GlassCard, Row } from '../../../components/ui';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useText } from '../../../text';
 import { chartColors, colors, FONT_FAMILY, radii } from '../../../theme';
 
 const SERIES = ['opened', 'closed'] as const;
@@ -21,7 +21,7 @@ const LETTERING = {
 } as const;
 
 function Bars({ weeks, width }: Pick<Overview, 'weeks'> & { width: number }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const most = Math.max(1, ...weeks.flatMap(week => [week.opened, week.closed]));
   const slot = (width - 12) / weeks.length;
   const barWidth = Math.min(22, slot * 0.4);
@@ -70,7 +70,7 @@ function Bars({ weeks, width }: Pick<Overview, 'weeks'> & { width: number }) {
 }
 
 export function WeeklyChart({ weeks }: Pick<Overview, 'weeks'>) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const [size, onLayout] = useLayoutSize();
   const inWords = weeks.map(week =>
     t('office.weekInWords', { ...week, start: formatDate(t, week.start, 'short') }),

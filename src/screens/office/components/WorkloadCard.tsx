@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Overview } from '../../../../domain/schemas/office';
 import { AppText, FoldedList, GlassCard, Pill, Row, Tappable, Track } from '../../../components/ui';
 import { useGoTo } from '../../../navigation/routes';
+import { useText } from '../../../text';
 import { space, TOUCH } from '../../../theme';
 
 export function WorkloadCard({ workload }: Pick<Overview, 'workload'>) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const heaviest = Math.max(1, ...workload.map(each => each.open));
   return (

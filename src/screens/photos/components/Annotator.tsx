@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Size } from '../../../../domain/marks';
 import { isReading } from '../../../../domain/readings';
 import type { Case } from '../../../../domain/schemas/case';
@@ -21,6 +20,7 @@ import {
   Row,
 } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
+import { useText } from '../../../text';
 import { summariseItem } from '../../items/itemText';
 import { useMarkEditor } from '../useMarkEditor';
 import { DarkBar, DarkButton } from './DarkBar';
@@ -43,7 +43,7 @@ interface Props {
 }
 
 export function Annotator({ record, size, uri, saved, onSave, onNext }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const navigation = useNavigation();
   const editor = useMarkEditor(saved?.annotations ?? []);
   const [caption, setCaption] = useState(saved?.caption ?? '');
@@ -86,7 +86,7 @@ export function Annotator({ record, size, uri, saved, onSave, onNext }: Props) {
             disabled={!editor.hasChanges}
             onPress={editor.undo}
           />
-          {editor.selected < 0 ? (
+          {editor.selected === undefined ? (
             <DarkButton
               label={t('common.clear')}
               disabled={editor.marks.length === 0}

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../components/Sheet';
 import { AppText, Button } from '../../../components/ui';
 import { useDevice } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
+import { useText } from '../../../text';
 import type { Capture } from '../useCapture';
 import { SourceTiles } from './SourceTiles';
 
 export function CaptureSheet({ capture }: { capture: Capture }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { system } = useDevice();
   const [openSettings] = useAction(() => system.openSettings().then(capture.dismiss));
   if (!capture.sheet) return null;

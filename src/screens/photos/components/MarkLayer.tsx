@@ -45,7 +45,7 @@ interface Props {
   photo: Size;
   /** The part of the photo that fills the layer, as an SVG view box. By default it is cropped to fit. */
   viewBox?: string;
-  selected?: number;
+  selected?: Mark;
 }
 
 /** Draws marks over its parent. It is never larger than that, however far the photo is zoomed. */
@@ -59,7 +59,7 @@ export const MarkLayer = ({ marks, photo: { width, height }, viewBox, selected }
     >
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {marks.map((mark, index) => (
-          <DrawnMark key={index} {...{ mark, width, height }} isSelected={index === selected} />
+          <DrawnMark key={index} {...{ mark, width, height }} isSelected={mark === selected} />
         ))}
       </G>
     </Svg>

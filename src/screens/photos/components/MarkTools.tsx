@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MARK_INK } from '../../../../domain/marks';
 import { MARK_COLORS } from '../../../../domain/schemas/photo';
 import { Button, ChoiceCards, Row, Tappable } from '../../../components/ui';
+import { useText } from '../../../text';
 import { colors, radii, space, TOUCH } from '../../../theme';
 import type { MarkEditor } from '../useMarkEditor';
 
@@ -14,7 +14,7 @@ const TOOLS = [
 ] as const;
 
 export function MarkTools({ editor, onCaption }: { editor: MarkEditor; onCaption: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   return (
     <ScrollView style={styles.tools} contentContainerStyle={styles.content}>
       <ChoiceCards

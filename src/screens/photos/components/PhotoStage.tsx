@@ -1,19 +1,22 @@
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef, useState, useSyncExternalStore } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import type { Point, Size } from '../../../../domain/marks';
 import type { Mark } from '../../../../domain/schemas/photo';
 import { IconButton, Row } from '../../../components/ui';
+import { createSignal, type Signal } from '../../../device/signal';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useText } from '../../../text';
 import { space } from '../../../theme';
 import { MAX_ZOOM, pin, place, pointOnPhoto, visiblePart, WHOLE_PHOTO } from '../viewport';
 import { MarkLayer } from './MarkLayer';
 
 /** What one finger's drag does. Points are fractions of the photo. */
 export interface Drag {
-  /** The marks to show while the finger is at this point. */
-  preview?(to: Point): Mark[];
+  /** The mark under the finger while it is at this point. */
+  preview?(to: Point): Mark | null;
+  /** The existing mark that the preview stands in for. */
+  lifts?: Mark;
   finish(to: Point): void;
 }
 
@@ -22,9 +25,22 @@ interface Props {
   uri?: string | null;
   label: string;
   marks: Mark[];
-  selected?: number;
+  selected?: Mark;
   /** Returns nothing to let the finger pan the photo. */
   onDragStart(from: Point, shown: Size, isZoomed: boolean): Drag | undefined;
+}
+
+/** A layer of its own, so that nothing else is drawn again while a finger moves. */
+function MovingMark({
+  moving,
+  ...layer
+}: {
+  moving: Signal<Mark | null>;
+  photo: Size;
+  viewBox: string;
+}) {
+  const mark = useSyncExternalStore(moving.subscribe, moving.get);
+  return mark && <MarkLayer marks={[mark]} {...layer} />;
 }
 
 function Canvas({
@@ -36,10 +52,11 @@ function Canvas({
   onDragStart,
   frame,
 }: Props & { frame: Size }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const [viewport, setViewport] = useState(WHOLE_PHOTO);
-  const [preview, setPreview] = useState<Mark[]>();
-  const finger = useRef<{ from: Point; drag?: Drag }>(undefined);
+  const [lifted, setLifted] = useState<Mark>();
+  const [moving] = useState(() => createSignal<Mark | null>(null));
+  const finger = useRef<{ from: Point; to: Point; drag?: Drag }>(undefined);
   const pinch = useRef({ point: WHOLE_PHOTO.centre, zoom: 1 });
   const placed = place(photo, frame, viewport);
 
@@ -49,21 +66,26 @@ function Canvas({
     .maxPointers(1)
     .onBegin(touch => {
       const from = pointOnPhoto(touch, placed);
-      finger.current = { from, drag: onDragStart(from, placed, viewport.zoom > 1) };
+      finger.current = { from, to: from, drag: onDragStart(from, placed, viewport.zoom > 1) };
     })
     .onUpdate(touch => {
-      const { from, drag } = finger.current ?? {};
-      if (drag) setPreview(drag.preview?.(pointOnPhoto(touch, placed)));
-      else if (from) setViewport(pin(photo, frame, from, touch, viewport.zoom));
+      if (!finger.current) return;
+      const { from, drag } = finger.current;
+      const to = (finger.current.to = pointOnPhoto(touch, placed));
+      setLifted(drag?.lifts);
+      if (drag) moving.set(drag.preview?.(to) ?? null);
+      else setViewport(pin(photo, frame, from, touch, viewport.zoom));
     })
     // A second finger means a pinch, so what the first one began is dropped.
     .onTouchesDown(({ numberOfTouches }) => {
       if (numberOfTouches > 1) finger.current = undefined;
     })
-    .onFinalize(touch => {
-      finger.current?.drag?.finish(pointOnPhoto(touch, placed));
+    .onFinalize(({ state }) => {
+      // A back swipe or an incoming call cancels the touch, and must leave no mark.
+      if (state !== State.CANCELLED) finger.current?.drag?.finish(finger.current.to);
       finger.current = undefined;
-      setPreview(undefined);
+      setLifted(undefined);
+      moving.set(null);
     });
 
   const twoFingers = Gesture.Pinch()
@@ -95,7 +117,11 @@ function Canvas({
             ) : null}
           </View>
           <View style={[styles.photo, seen]}>
-            <MarkLayer marks={preview ?? marks} {...{ photo, viewBox, selected }} />
+            <MarkLayer
+              marks={marks.filter(mark => mark !== lifted)}
+              {...{ photo, viewBox, selected }}
+            />
+            <MovingMark {...{ moving, photo, viewBox }} />
           </View>
         </View>
       </GestureDetector>

@@ -1,5 +1,4 @@
 import { memo, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hongKongDate } from '../../../../domain/dates';
 import { MAX_PHOTOS, type Photo } from '../../../../domain/schemas/photo';
@@ -8,6 +7,7 @@ import { Tappable } from '../../../components/ui';
 import { useKeys } from '../../../hooks/useKeys';
 import { useGoTo } from '../../../navigation/routes';
 import type { QueueEntry } from '../../../redux/queue/entry';
+import { useText } from '../../../text';
 import { CasePart, type PartProps } from '../../caseDetail/components/CasePart';
 import { VisitGroups } from '../../caseDetail/components/VisitGroups';
 import { entryAbout } from '../../caseDetail/pending';
@@ -47,7 +47,7 @@ export function PhotosPart({
   canEdit,
   capture,
 }: PartProps & { capture: Capture }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const { id: caseId, photos } = record;
   const open = useCallback(

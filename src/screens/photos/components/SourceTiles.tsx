@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PHOTO_SOURCES } from '../../../../domain/schemas/photo';
 import { AppText, ButtonRow, Icon, Tappable } from '../../../components/ui';
+import { useText } from '../../../text';
 import { colors, radii, space } from '../../../theme';
 import type { Capture } from '../useCapture';
 
 export function SourceTiles({ capture, tall }: { capture: Capture; tall?: boolean }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   return (
     <ButtonRow>
       {PHOTO_SOURCES.map(source => (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Case } from '../../../../domain/schemas/case';
 import type { Photo } from '../../../../domain/schemas/photo';
 import { PlainPage } from '../../../components/PlainPage';
 import { BlankState } from '../../../components/ui';
 import { WithCase } from '../../../components/WithCase';
+import { useText } from '../../../text';
 
 export interface PhotoInCase {
   record: Case;
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function WithPhoto({ caseId, photoId, outlivesCase, children }: Props) {
-  const { t } = useTranslation();
+  const { t } = useText();
   return (
     <WithCase id={caseId} outlivesCase={outlivesCase}>
       {({ record }) => {

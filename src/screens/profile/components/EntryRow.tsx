@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { QueueTag } from '../../../components/QueueTag';
 import { AppText, Button, Column, Hairline, Row, Track } from '../../../components/ui';
 import { useUserState, useWorkspace } from '../../../hooks/contexts';
 import { hasFailed, type QueueEntry } from '../../../redux/queue/entry';
+import { useText } from '../../../text';
 import { describeEntry, describeFault } from '../entryText';
 import { useEntryActions } from '../useEntryActions';
 
 export function EntryRow({ entry }: { entry: QueueEntry }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { work } = useWorkspace();
   const { share, discard } = useEntryActions(entry.caseNo, [entry]);
   const sent = useUserState(state => state.activity.sending[entry.id]);

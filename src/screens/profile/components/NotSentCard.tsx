@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
@@ -11,11 +10,12 @@ import {
 import { useUserState, useWorkspace } from '../../../hooks/contexts';
 import type { QueueEntry } from '../../../redux/queue/entry';
 import { groupByCase } from '../../../sync/replay';
+import { useText } from '../../../text';
 import { describeEntry, describeFault } from '../entryText';
 import { useEntryActions } from '../useEntryActions';
 
 function CaseGroup({ first, entries }: { first: QueueEntry; entries: QueueEntry[] }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { work, actor } = useWorkspace();
   const { share, isSharing, discard } = useEntryActions(first.caseNo, entries);
   const isMineAgain = useUserState(({ cases }) => {
@@ -59,7 +59,7 @@ function CaseGroup({ first, entries }: { first: QueueEntry; entries: QueueEntry[
 }
 
 export function NotSentCard() {
-  const { t } = useTranslation();
+  const { t } = useText();
   const notSent = useUserState(state => state.queue.notSent);
   return notSent.length > 0 ? (
     <GlassCard title={t('queue.notSent')}>

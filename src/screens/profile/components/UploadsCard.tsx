@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
@@ -12,10 +11,11 @@ import {
 import { useUserState, useWorkspace } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
 import { hasFailed } from '../../../redux/queue/entry';
+import { useText } from '../../../text';
 import { EntryRow } from './EntryRow';
 
 export function UploadsCard() {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { work, refresh } = useWorkspace();
   const toast = useToast();
   const { entries, unreadable } = useUserState(state => state.queue);

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { isOffered } from '../../../../domain/access';
 import { QueueTag } from '../../../components/QueueTag';
 import { AppText, Fact } from '../../../components/ui';
 import { useUser } from '../../../hooks/contexts';
 import { useGoTo } from '../../../navigation/routes';
+import { useText } from '../../../text';
 import { CasePart, type PartProps } from '../../caseDetail/components/CasePart';
 import { entryAbout } from '../../caseDetail/pending';
 
 export function FindingsPart({ record, pending }: PartProps) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const canWrite = isOffered(record, 'saveFindings', useUser());
   const { findings, recommendations } = record;

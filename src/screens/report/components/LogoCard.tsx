@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { useLogo } from '../../../api/company/hooks';
 import { AppText, Button, ButtonRow, GlassCard, useToast } from '../../../components/ui';
 import { useDevice } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
+import { useText } from '../../../text';
 
 export function LogoCard({ logoKey }: { logoKey: string | null }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { system, camera } = useDevice();
   const toast = useToast();
   const logo = useLogo(logoKey);

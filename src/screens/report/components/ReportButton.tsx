@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { LANGUAGE_CHOICES, languageFor } from '../../../../locales';
+import { LANGUAGE_CHOICES } from '../../../../locales';
 import { useDownload } from '../../../api/files/hooks';
 import { DownloadStatus } from '../../../components/DownloadStatus';
 import { Sheet } from '../../../components/Sheet';
 import { AppText, Button, ChoiceCards, Strip } from '../../../components/ui';
 import type { WorkingCase } from '../../../sync/replay';
+import { useText } from '../../../text';
 
 function ReportOptions({ record, pending, onDone }: WorkingCase & { onDone: () => void }) {
-  const { t, i18n } = useTranslation();
-  const [lang, setLang] = useState(languageFor(i18n.language));
+  const { t, language } = useText();
+  const [lang, setLang] = useState(language);
   const download = useDownload();
   const url = `/cases/${record.id}`;
   const report = {
@@ -64,7 +64,7 @@ function ReportOptions({ record, pending, onDone }: WorkingCase & { onDone: () =
 }
 
 export function ReportButton(working: WorkingCase) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const [isOpen, setIsOpen] = useState(false);
   const close = () => setIsOpen(false);
   return (

@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasChangedSinceSignOff } from '../../../../domain/signOff';
 import { formatDayAndTime } from '../../../../locales/dateText';
 import { QueueTag } from '../../../components/QueueTag';
 import { Fact, Row, Strip } from '../../../components/ui';
 import { useGoTo } from '../../../navigation/routes';
+import { useText } from '../../../text';
 import { CasePart, type PartProps } from '../../caseDetail/components/CasePart';
 import { entryAbout } from '../../caseDetail/pending';
 import { Signature } from './Signature';
 
 export function SignOffPart({ record, pending, today, canEdit }: PartProps) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const goTo = useGoTo();
   const { signOff } = record;
   return (

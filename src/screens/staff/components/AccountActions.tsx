@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Refusal } from '../../../../domain/errors';
 import type { StaffMember } from '../../../../domain/schemas/user';
 import { useEditStaff, useNewTemporaryPassword } from '../../../api/staff/hooks';
 import { Button, GlassCard, useConfirm, useToast } from '../../../components/ui';
 import { useUser } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
+import { useText } from '../../../text';
 import type { Handover } from './TemporaryPassword';
 
 export interface AccountProps {
@@ -13,7 +13,7 @@ export interface AccountProps {
 }
 
 export function AccountActions({ member, onReset }: AccountProps) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const confirm = useConfirm();
   const toast = useToast();
   const editStaff = useEditStaff();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { StaffMember } from '../../../../domain/schemas/user';
 import {
   AppText,
@@ -9,9 +8,10 @@ import {
   Row,
   TappableCard,
 } from '../../../components/ui';
+import { useText } from '../../../text';
 
 export function StaffCard({ member, onPress }: { member: StaffMember; onPress: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { name, email, phone, role, active, openCases } = member;
   const details = [
     t(`staff.roles.${role}`),

@@ -1,11 +1,11 @@
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { StaffFields } from '../../../../domain/schemas/user';
 import { FormChoice, FormInput } from '../../../components/form/fields';
 import { GlassCard } from '../../../components/ui';
+import { useText } from '../../../text';
 
 export function StaffInputs({ control }: { control: Control<StaffFields> }) {
-  const { t } = useTranslation();
+  const { t } = useText();
   return (
     <GlassCard>
       <FormInput

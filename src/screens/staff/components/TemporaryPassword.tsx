@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
@@ -15,6 +14,7 @@ import {
 } from '../../../components/ui';
 import { useDevice } from '../../../hooks/contexts';
 import { useAction } from '../../../hooks/useAction';
+import { useText } from '../../../text';
 
 export interface Handover {
   name: string;
@@ -24,7 +24,7 @@ export interface Handover {
 
 /** Done is the only way out, so that a stray Back cannot lose a password that is shown once. */
 export function TemporaryPassword({ name, email, password }: Handover) {
-  const { t } = useTranslation();
+  const { t } = useText();
   const { system } = useDevice();
   const navigation = useNavigation();
   const toast = useToast();
