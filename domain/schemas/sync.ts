@@ -28,5 +28,8 @@ export const syncStateSchema = z.object({
 });
 export type SyncState = z.infer<typeof syncStateSchema>;
 
+/** Needs no session, because a restore may have taken the phone's with it. */
+export const healthReplySchema = syncStateSchema.pick({ epoch: true });
+
 export const caseDownloadSchema = z.object({ ids: z.array(id).max(CASES_PER_DOWNLOAD) });
 export const caseDownloadReplySchema = z.object({ cases: z.array(caseSchema) });

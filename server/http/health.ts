@@ -1,12 +1,10 @@
-import { sql } from 'kysely';
-import { z } from 'zod';
+import { healthReplySchema } from '../../domain/schemas/sync';
+import { EPOCH } from '../sync/epoch';
 import type { Routes } from './routes';
 import { PUBLIC } from './signInCheck';
 
 export const healthRoutes: Routes = async (app, { db }) => {
-  const schema = { response: { 200: z.object({ ok: z.boolean() }) } };
-  app.get('/health', { config: PUBLIC, schema }, async () => {
-    await sql`select`.execute(db);
-    return { ok: true };
-  });
+  app.get('/health', { config: PUBLIC, schema: { response: { 200: healthReplySchema } } }, () =>
+    db.selectNoFrom(EPOCH.as('epoch')).executeTakeFirstOrThrow(),
+  );
 };

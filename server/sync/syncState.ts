@@ -6,12 +6,7 @@ import type { User } from '../../domain/schemas/user';
 import { allOf, assigneeConditions, IS_CLOSED, IS_OPEN } from '../cases/filters';
 import { unreadCountQuery } from '../notifications/inbox';
 import type { Services } from '../services';
-
-// Restoring a dump makes the tables anew, and a recovery or failover starts a new timeline.
-const EPOCH = sql`md5(concat_ws(' ',
-  (pg_control_system()).system_identifier,
-  (pg_control_checkpoint()).timeline_id,
-  'cases'::regclass::oid))`;
+import { EPOCH } from './epoch';
 
 // Revisions only rise, so their sum moves with every commit, in whatever order they land.
 const OFFICE_SIGNAL = sql`concat_ws(' ',

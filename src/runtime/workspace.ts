@@ -3,6 +3,7 @@ import type { User } from '../../domain/schemas/user';
 import { tokensOf } from '../api/auth/tokens';
 import { createHttpClient } from '../api/httpClient';
 import { openQueryCache } from '../api/queryCache';
+import { getHealth } from '../api/sync/requests';
 import type { CoreDevice } from '../device';
 import { reachabilityChanged } from '../redux/activity/slice';
 import type { Disk } from '../redux/disk';
@@ -34,18 +35,18 @@ interface Options {
 
 /** Everything that belongs to one user of one server, built at sign-in and torn down whole. */
 export async function openWorkspace(options: Options) {
-  const { translations, serverUrl, user, onUser, onSessionEnd } = options;
+  const { translations, serverUrl, user, onUser } = options;
   const { device, disk, shut } = openWriteGate(options.device, options.disk);
   const places = placesFor(serverUrl, user.id);
   const store = await openUserStore(disk, places.keys);
   const queries = await openQueryCache(disk, places.keys.queries, device.clock);
   const onReachability = (isReachable: boolean) =>
     store.dispatch(reachabilityChanged(isReachable && device.connected.get()));
-  const http = createHttpClient(
-    { device, serverUrl, language: () => translations.language },
-    tokensOf(device.secrets, places.owner),
-    { onSessionEnd, onReachability },
-  );
+  const link = { device, serverUrl, language: () => translations.language };
+  const http = createHttpClient(link, tokensOf(device.secrets, places.owner), {
+    onSessionEnd,
+    onReachability,
+  });
   const now = () => device.clock.now() + store.getState().link.clockOffset;
   const context = { device, disk, places, store, http, actor: user, now };
 
@@ -66,6 +67,22 @@ export async function openWorkspace(options: Options) {
     },
   });
   const lifecycle = createLifecycle(context, sender, poller, saveEverything);
+
+  /**
+   * A restored server does not know a later session, and signing out wipes the saved cases, which
+   * may now hold the only copy of some work. So that work first moves to "Not sent".
+   */
+  async function rescueIfRestored() {
+    if ((await getHealth(link)).epoch === store.getState().link.epoch) return;
+    await shelf.forget(Object.keys(store.getState().cases), true);
+  }
+
+  function onSessionEnd(code: string) {
+    const end = () => options.onSessionEnd(code);
+    if (code !== 'session_expired' || store.getState().link.epoch === null) return end();
+    // If this fails, the next refused request tries again.
+    rescueIfRestored().then(end, () => undefined);
+  }
 
   /** For when the system may end the app at any moment. */
   function saveEverything() {

@@ -5,7 +5,7 @@ import { setAside } from '../redux/queue/slice';
 import type { SyncContext } from './context';
 import { workMissingFrom } from './lostWork';
 import type { PhotoCache } from './photoCache';
-import { photoIdsOf } from './removal';
+import { dropEntries, photoIdsOf } from './removal';
 
 function readCase(text: string | null) {
   try {
@@ -56,6 +56,15 @@ export function createCaseShelf(context: SyncContext, photos: PhotoCache) {
     await store.saveQueue();
   }
 
+  /** Work rescued with no server copy to compare may turn out to be in the backup after all. */
+  function dropWhatSurvived(cases: Case[]) {
+    const lines = new Set(cases.flatMap(record => record.history.map(line => line.id)));
+    return dropEntries(
+      context,
+      store.getState().queue.notSent.filter(entry => lines.has(entry.id)),
+    );
+  }
+
   async function receive(cases: Case[], outdated: readonly Case[]) {
     const accepted = cases.filter(fresh => {
       const held = heldCopy(fresh.id);
@@ -63,6 +72,7 @@ export function createCaseShelf(context: SyncContext, photos: PhotoCache) {
     });
     if (accepted.length === 0) return;
     for (const fresh of accepted) await rescue(fresh.id, fresh);
+    await dropWhatSurvived(accepted);
     store.dispatch(casesReceived(accepted));
     for (const { id } of accepted) unsaved.add(id);
     await flush();

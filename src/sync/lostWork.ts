@@ -113,6 +113,7 @@ export function workMissingFrom(
     if (!rebuilt) return [];
     const [before, entry] = [expected, withoutBrokenLink(rebuilt, expected)];
     expected = replay(before, [entry], actor);
-    return contentsOf(expected) === contentsOf(before) ? [] : entry;
+    // With no server copy, a backup may hold the earlier line that makes this one look redundant.
+    return fresh && contentsOf(expected) === contentsOf(before) ? [] : entry;
   });
 }

@@ -143,7 +143,7 @@ for (const language of LANGUAGES) {
     await app.tap(common.back);
     await inspect(app.row(record.caseNo));
     await app.tab(alerts.title).click();
-    await inspect(app.button(common.retry));
+    await inspect(app.heading(alerts.title));
     await app.tab(profile.title).click();
     await inspect(app.button(queue.retryAll));
     await visitAndLeave(privacy.title, app.text(privacy.lead), common.back);

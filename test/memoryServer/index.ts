@@ -46,7 +46,7 @@ export function createMemoryServer(clock) {
   }
 
   const services = { tables, clock, once };
-  const open = publicRoutes(services);
+  const open = { ...publicRoutes(services), 'GET /health': () => ({ epoch: tables.epoch }) };
   const guarded = [accountRoutes, staffRoutes, caseRoutes, alertRoutes, syncRoutes];
   const routes = [open, ...guarded.map(routesOf => routesOf(services))]
     .flatMap(Object.entries)

@@ -3,6 +3,7 @@ import { MINUTE, toInstant } from '../../domain/dates';
 import { digestOfRecord } from '../../domain/signOff';
 import { LOST_IN_RESTORE } from '../../src/redux/queue/entry';
 import { ok } from '../support/client';
+import { PASSWORD } from '../support/firm';
 import { inspectionDate, note, reading, seepageLocation, signOff } from '../support/inputs';
 import { arrives, noRoute, replyLost } from './network';
 import { opsOf, setScene, THREE_THINGS } from './scene';
@@ -117,6 +118,30 @@ describe('when the server is restored from an older backup', () => {
       signOff: before.signOff,
       checkIns: [{ arrivedAt: before.checkIns[0].arrivedAt }],
       photos: before.photos.map(({ itemId, sha256 }) => ({ itemId, sha256 })),
+    });
+  });
+
+  test('a session that the backup lacks ends, but not before its work is kept', async () => {
+    const { phone, server, tech, save, ...scene } = await setScene();
+    await save('addNote', note());
+    const item = await save('saveItem', reading());
+    await phone.runtime.account.signOut();
+    const restore = server.backUp();
+    const signIn = () => phone.signIn(tech.email, PASSWORD).then(scene.settle);
+    await signIn();
+    await save('saveItem', { ...item, readingValue: 31 });
+    await scene.takePhoto();
+
+    restore();
+    await scene.restart();
+    expect([phone.workspace, phone.storedUnder('saved')]).toEqual([null, []]);
+    await signIn();
+    expect(opsOf(phone.queue.notSent)).toEqual(['saveItem', 'addPhoto']);
+    await scene.sendAllAgain();
+    expect(await scene.onServer()).toMatchObject({
+      notes: [{}],
+      items: [{ readingValue: 31 }],
+      photos: [{}],
     });
   });
 

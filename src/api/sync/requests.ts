@@ -1,5 +1,10 @@
-import { caseDownloadReplySchema, POLL_HOLD, syncStateSchema } from '../../../domain/schemas/sync';
-import { PATIENCE } from '../exchange';
+import {
+  caseDownloadReplySchema,
+  healthReplySchema,
+  POLL_HOLD,
+  syncStateSchema,
+} from '../../../domain/schemas/sync';
+import { exchange, PATIENCE, type Link } from '../exchange';
 import type { HttpClient } from '../httpClient';
 
 /** With `since`, the server holds the request until something changes. */
@@ -12,3 +17,5 @@ export const getSyncState = (http: HttpClient, since?: string, signal?: AbortSig
 /** Cases that the user may not read are left out. */
 export const downloadCases = (http: HttpClient, ids: string[]) =>
   http.request({ method: 'POST', url: '/sync/cases', data: { ids } }, caseDownloadReplySchema);
+
+export const getHealth = (link: Link) => exchange(link, { url: '/health' }, healthReplySchema);

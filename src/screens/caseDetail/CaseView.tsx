@@ -1,5 +1,6 @@
 import { useDeferredValue, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { isOffered } from '../../../domain/access';
 import type { SubmitRequirement } from '../../../domain/requirements';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
@@ -41,6 +42,7 @@ export function CaseView({ record, pending, onBack, onReviewed }: Props) {
   const capture = useCapture(record);
   const [isCheckingIn, setIsCheckingIn] = useState(false);
   const [isNumberInView, setIsNumberInView] = useState(true);
+  const animated = !useReducedMotion();
   const scroll = useRef<ScrollView>(null);
   const heightAbovePhotos = useRef(0);
   // The first paint holds only what fits on a phone's screen.
@@ -57,7 +59,7 @@ export function CaseView({ record, pending, onBack, onReviewed }: Props) {
 
   function finishCheckIn() {
     setIsCheckingIn(false);
-    scroll.current?.scrollTo({ y: heightAbovePhotos.current + space.md });
+    scroll.current?.scrollTo({ y: heightAbovePhotos.current + space.md, animated });
   }
 
   return (

@@ -16,7 +16,8 @@ export function screenOf(page, language = 'en') {
     dialog: byRole('dialog'),
     tab: name => page.getByRole('tab', { name }),
     row: text => page.getByRole('button', { name: text }),
-    field: label => page.getByLabel(label, { exact: true }).filter({ visible: true }),
+    field: label =>
+      page.getByLabel(label, { exact: true }).and(page.locator(':not(button):visible')),
     text: text => page.getByText(text, { exact: true }).filter({ visible: true }),
     tap: name => screen.button(name).click(),
     sees: text => expect(screen.text(text).first()).toBeVisible(),
