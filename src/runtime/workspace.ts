@@ -3,7 +3,6 @@ import type { User } from '../../domain/schemas/user';
 import { tokensOf } from '../api/auth/tokens';
 import { createHttpClient } from '../api/httpClient';
 import { openQueryCache } from '../api/queryCache';
-import { getHealth } from '../api/sync/requests';
 import type { CoreDevice } from '../device';
 import { reachabilityChanged } from '../redux/activity/slice';
 import type { Disk } from '../redux/disk';
@@ -21,6 +20,7 @@ import { createWorkingCasesSelector } from '../sync/replay';
 import { createSender } from '../sync/sender';
 import { createSiteWork } from '../sync/siteWork';
 import { createLifecycle } from './lifecycle';
+import { createSessionEnd } from './sessionEnd';
 import { openWriteGate } from './writeGate';
 
 interface Options {
@@ -35,7 +35,7 @@ interface Options {
 
 /** Everything that belongs to one user of one server, built at sign-in and torn down whole. */
 export async function openWorkspace(options: Options) {
-  const { translations, serverUrl, user, onUser } = options;
+  const { translations, serverUrl, user, onUser, onSessionEnd } = options;
   const { device, disk, shut } = openWriteGate(options.device, options.disk);
   const places = placesFor(serverUrl, user.id);
   const store = await openUserStore(disk, places.keys);
@@ -44,7 +44,7 @@ export async function openWorkspace(options: Options) {
     store.dispatch(reachabilityChanged(isReachable && device.connected.get()));
   const link = { device, serverUrl, language: () => translations.language };
   const http = createHttpClient(link, tokensOf(device.secrets, places.owner), {
-    onSessionEnd,
+    onSessionEnd: code => sessionEnd.begin(code),
     onReachability,
   });
   const now = () => device.clock.now() + store.getState().link.clockOffset;
@@ -66,23 +66,8 @@ export async function openWorkspace(options: Options) {
       if (state.user.role === user.role) await catchUp.apply(state);
     },
   });
+  const sessionEnd = createSessionEnd(context, link, shelf, onSessionEnd);
   const lifecycle = createLifecycle(context, sender, poller, saveEverything);
-
-  /**
-   * A restored server does not know a later session, and signing out wipes the saved cases, which
-   * may now hold the only copy of some work. So that work first moves to "Not sent".
-   */
-  async function rescueIfRestored() {
-    if ((await getHealth(link)).epoch === store.getState().link.epoch) return;
-    await shelf.forget(Object.keys(store.getState().cases), true);
-  }
-
-  function onSessionEnd(code: string) {
-    const end = () => options.onSessionEnd(code);
-    if (code !== 'session_expired' || store.getState().link.epoch === null) return end();
-    // If this fails, the next refused request tries again.
-    rescueIfRestored().then(end, () => undefined);
-  }
 
   /** For when the system may end the app at any moment. */
   function saveEverything() {
@@ -119,6 +104,7 @@ export async function openWorkspace(options: Options) {
 
     async close(): Promise<void> {
       const stopped = lifecycle.stop();
+      sessionEnd.stop();
       http.close();
       queries.close();
       await Promise.all([stopped, work.settled()]);
