@@ -44,6 +44,17 @@ test('a large photo with EXIF data is made upright, stripped and shrunk', async 
   expect(reply.case.photos).toMatchObject([{ width: 1536, height: 2048 }]);
 });
 
+test.each([1536, 1537, 1539])(
+  'a photo %i pixels high is refused without its last bytes',
+  async height => {
+    const whole = await picture(2048, height).jpeg().toBuffer();
+    for (const missing of [1, 10]) {
+      expect((await upload(whole.subarray(0, -missing))).body.code).toBe('bad_photo');
+    }
+    await ok(upload(Buffer.concat([whole, Buffer.from('a camera’s trailer')])));
+  },
+);
+
 test('a bad file, form or mark is refused and leaves nothing behind', async () => {
   const files = () => readdir(firm.server.settings.MEDIA_DIR, { recursive: true });
   const before = await files();
