@@ -52,16 +52,13 @@ export async function listCases(
     matches: allOf(conditionsFor(actor, { ...query, status: undefined }, today)),
     onPage: allOf([...statusConditions(query), ...conditions]),
     order,
-    // One more than a page tells whether there is another.
-    limit: query.limit + 1,
+    pageSize: query.limit,
     today,
   }).execute(db);
   const listing = rows[0] as Listing;
-  const lines = listing.lines.split('\n');
-  const last = lines.length > query.limit && lines[query.limit - 1];
   return {
-    cases: `[${lines.slice(0, query.limit).join()}]`,
-    nextCursor: JSON.stringify(last ? cursorAfter(JSON.parse(last)) : null),
+    cases: listing.cases,
+    nextCursor: JSON.stringify(listing.continuesAfter && cursorAfter(listing.continuesAfter)),
     ...(wantsCounts(query) && countsOf(listing)),
   };
 }

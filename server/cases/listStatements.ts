@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { CaseStatus } from '../../domain/schemas/case';
+import type { CaseStatus, CaseSummary } from '../../domain/schemas/case';
 import { MAX_PAGE_SIZE, SEARCH_COUNT_LIMIT } from '../../domain/schemas/caseFilter';
 import { ASSIGNEE_COLUMNS, JOIN_ASSIGNEE, selectList, SUMMARY_COLUMNS } from './columns';
 import { IS_CLOSED, IS_OPEN, type Condition } from './filters';
@@ -12,13 +12,15 @@ export interface ListRequest {
   matches: Condition;
   onPage: Condition;
   order: Fragment;
-  limit: number;
+  pageSize: number;
   today: string;
 }
 
 export interface Listing {
-  /** Each case's summary as a line of JSON. */
-  lines: string;
+  /** The page, as JSON. */
+  cases: string;
+  /** The page's last case, if more follow. */
+  continuesAfter: CaseSummary | null;
   open?: { status: CaseStatus; count: number; pastDue: number; urgent: number }[];
   closed?: number;
 }
@@ -29,9 +31,17 @@ const WITH_ASSIGNEE = sql.raw(JOIN_ASSIGNEE);
 const CLOSED_FOUND = sql`(select count(*) from closed)`;
 const COUNT_LIMIT = sql.lit(SEARCH_COUNT_LIMIT);
 
-const linesOf = (cases: Fragment, { order }: ListRequest) =>
-  sql`array_to_string(array(
-    select ${SUMMARY} from (${cases}) cases ${WITH_ASSIGNEE} order by ${order}), E'\\n') as lines`;
+const PAGE = sql`'[' || array_to_string(summaries[:size], ',') || ']' as cases,
+  case when cardinality(summaries) > size then summaries[size] end as "continuesAfter"`;
+
+/**
+ * What `PAGE` reads. It is given one case more than a page, which tells whether another follows.
+ * Without the offset, the array would be built again for each mention of it.
+ */
+const summariesOf = (cases: Fragment, { order, pageSize }: ListRequest) =>
+  sql`(select ${pageSize}::integer as size, array(
+    select ${SUMMARY} from (${cases}) cases ${WITH_ASSIGNEE} order by ${order}
+  ) as summaries offset 0) page`;
 
 const talliesOf = (open: Fragment, { today }: ListRequest) =>
   sql`(select coalesce(json_agg(tally), '[]') from (
@@ -40,25 +50,26 @@ const talliesOf = (open: Fragment, { today }: ListRequest) =>
     from ${open} group by status) tally) as open`;
 
 // The planner cannot see the page's size, and needs a limit to choose the index that is in order.
-const walkInOrder = ({ matches, onPage, order, limit }: ListRequest) =>
+const walkInOrder = ({ matches, onPage, order, pageSize }: ListRequest) =>
   sql`select * from (
     select * from cases where ${matches} and ${onPage}
-    order by ${order} limit ${sql.lit(MAX_PAGE_SIZE + 1)}) cases limit ${limit}`;
+    order by ${order} limit ${sql.lit(MAX_PAGE_SIZE + 1)}) cases limit ${pageSize + 1}`;
 
 export const selectPage = (request: ListRequest) =>
-  sql<Listing>`select ${linesOf(walkInOrder(request), request)}`;
+  sql<Listing>`select ${PAGE} from ${summariesOf(walkInOrder(request), request)}`;
 
 export const selectPageAndCounts = (request: ListRequest, whoseClosed: Condition) =>
-  sql<Listing>`${selectPage(request)},
-    ${talliesOf(sql`cases where ${IS_OPEN} and ${request.matches}`, request)},
-    (select coalesce(sum(count), 0) from closed_counts where ${whoseClosed}) as closed`;
+  sql<Listing>`select ${PAGE},
+      ${talliesOf(sql`cases where ${IS_OPEN} and ${request.matches}`, request)},
+      (select coalesce(sum(count), 0) from closed_counts where ${whoseClosed}) as closed
+    from ${summariesOf(walkInOrder(request), request)}`;
 
 /**
  * Collects the matches through the search indexes, then counts and sorts them. Closed matches that
  * are too many to collect are so common that a walk in order soon meets enough to fill the page.
  */
 export function selectSearch(request: ListRequest, piecesQuery: string) {
-  const { matches, onPage, order, limit } = request;
+  const { matches, onPage, order, pageSize } = request;
   const isIndexed = piecesQuery
     ? sql`pieces("searchText", "assigneeId") @@ ${piecesQuery}::tsquery`
     : sql`true`;
@@ -72,10 +83,11 @@ export function selectSearch(request: ListRequest, piecesQuery: string) {
       table open
       union all select * from closed where ${CLOSED_FOUND} <= ${COUNT_LIMIT}
       union all (select id, ${SORT_COLUMNS} from (${walk}) cases
-        limit greatest(0, ${limit} - (select count(*) from open cases where ${onPage})))
-    ) cases where ${onPage} order by ${order} limit ${limit}))`;
+        limit greatest(0, ${pageSize + 1} - (select count(*) from open cases where ${onPage})))
+    ) cases where ${onPage} order by ${order} limit ${pageSize + 1}))`;
   return sql<Listing>`
     with open as (${matching} and ${IS_OPEN}),
       closed as (${matching} and ${IS_CLOSED} limit ${COUNT_LIMIT} + 1)
-    select ${linesOf(page, request)}, ${talliesOf(sql`open`, request)}, ${CLOSED_FOUND} as closed`;
+    select ${PAGE}, ${talliesOf(sql`open`, request)}, ${CLOSED_FOUND} as closed
+    from ${summariesOf(page, request)}`;
 }

@@ -1,5 +1,5 @@
 import type { FastifySchemaCompiler } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { Refusal } from '../../domain/errors';
 import { problem, problemsByField } from '../../domain/problems';
 
@@ -24,11 +24,12 @@ export function parseJsonField(field: string, json: string): unknown {
   }
 }
 
-export const validateWithZod: FastifySchemaCompiler<z.ZodType> =
-  ({ schema, httpPart }) =>
-  input => {
-    const result = schema.safeParse(input ?? {});
+export const validateWithZod: FastifySchemaCompiler<z.ZodType> = ({ schema, httpPart }) => {
+  const compiled = z.compile(schema);
+  return input => {
+    const result = compiled.safeParse(input ?? {});
     if (result.success) return { value: result.data };
     // A malformed id in the path names nothing, like any other unknown id.
     return { error: httpPart === 'params' ? new Refusal('not_found') : refusalFor(result.error) };
   };
+};
