@@ -36,10 +36,7 @@ export async function addPhoto(
   // A resend lands on the same key, and different bytes can never replace a stored photo.
   const objectKey = `${hash('sha256', `${caseId} ${meta.id} ${sha256}`).slice(0, 40)}.jpg`;
   await postponeRemoval(services, objectKey);
-  await Promise.all([
-    services.photoStore.put(objectKey, bytes),
-    services.photoStore.put(thumbnailKeyOf(objectKey), thumbnail),
-  ]);
+  await services.photoStore.put({ [objectKey]: bytes, [thumbnailKeyOf(objectKey)]: thumbnail });
 
   const file: PhotoFile = { objectKey, sha256, width, height, uploadState: 'done' };
   const payload = { ...meta, file };

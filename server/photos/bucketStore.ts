@@ -50,7 +50,9 @@ export async function openBucketStore(settings: BucketSettings): Promise<PhotoSt
     );
   }
   return reportingOutages({
-    put: async (key, bytes) => void (await send('PUT', key, bytes)),
+    async put(files) {
+      await Promise.all(Object.entries(files).map(([key, bytes]) => send('PUT', key, bytes)));
+    },
     get: key => send('GET', key),
     remove: async key => void (await send('DELETE', key)),
   });

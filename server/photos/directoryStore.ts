@@ -32,19 +32,24 @@ export async function openDirectoryStore(root: string): Promise<PhotoStore> {
     flushed.add(folder);
   }
 
+  async function moveIn([key, bytes]: [string, Buffer]) {
+    const path = pathIn(root, key);
+    const partial = join(incoming, `${randomUUID()}.part`);
+    try {
+      await fs.writeFile(partial, bytes, { flush: true });
+      await ensureFolder(dirname(path));
+      await fs.rename(partial, path);
+    } catch (error) {
+      await fs.rm(partial, { force: true });
+      throw error;
+    }
+    return dirname(path);
+  }
+
   return reportingOutages({
-    async put(key, bytes) {
-      const path = pathIn(root, key);
-      const partial = join(incoming, `${randomUUID()}.part`);
-      try {
-        await fs.writeFile(partial, bytes, { flush: true });
-        await ensureFolder(dirname(path));
-        await fs.rename(partial, path);
-      } catch (error) {
-        await fs.rm(partial, { force: true });
-        throw error;
-      }
-      await flushFolder(dirname(path));
+    async put(files) {
+      const folders = await Promise.all(Object.entries(files).map(moveIn));
+      await Promise.all([...new Set(folders)].map(flushFolder));
     },
     get: key => fs.readFile(pathIn(root, key)),
     async remove(key) {

@@ -2,8 +2,8 @@ import { Outage } from '../outage';
 
 /** Where photo bytes live. Keys are made by the server and hold only `[0-9a-z.-]`. */
 export interface PhotoStore {
-  /** Resolves only once the bytes would survive a power cut. */
-  put(key: string, bytes: Buffer): Promise<void>;
+  /** Takes each file's bytes by its key. Resolves only once they would survive a power cut. */
+  put(files: Record<string, Buffer>): Promise<void>;
   get(key: string): Promise<Buffer>;
   /** Removing a key that is not there succeeds. */
   remove(key: string): Promise<void>;
@@ -15,7 +15,7 @@ const asOutage = (error: unknown) => Promise.reject(new Outage('photo store', er
 
 export const reportingOutages = (store: PhotoStore): PhotoStore => ({
   ...store,
-  put: (key, bytes) => store.put(key, bytes).catch(asOutage),
+  put: files => store.put(files).catch(asOutage),
   get: key => store.get(key).catch(asOutage),
   remove: key => store.remove(key).catch(asOutage),
 });

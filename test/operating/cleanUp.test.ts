@@ -30,10 +30,9 @@ describe('photo files', () => {
       .sort();
 
   test('a deleted photo’s files go after the delay, and a file that no record names stays', async () => {
-    await firm.server.services.photoStore.put(
-      '00unknown.jpg',
-      Buffer.from('from before a restore'),
-    );
+    await firm.server.services.photoStore.put({
+      '00unknown.jpg': Buffer.from('from before a restore'),
+    });
     await ok(upload(photoMeta()));
     const others = await files();
     const meta = photoMeta();

@@ -18,14 +18,14 @@ function testAsEveryStore(firm) {
   test('gives back the bytes of the largest photo', async () => {
     const { photoStore } = firm.server.services;
     const [key, bytes] = [newKey(), randomBytes(MAX_PHOTO_BYTES)];
-    await photoStore.put(key, bytes);
+    await photoStore.put({ [key]: bytes });
     expect((await photoStore.get(key)).equals(bytes)).toBe(true);
   });
 
   test('a reader sees the whole file while it is being stored again', async () => {
     const { photoStore } = firm.server.services;
     const [key, bytes] = [newKey(), randomBytes(500_000)];
-    const storeAndRead = () => photoStore.put(key, bytes).then(() => photoStore.get(key));
+    const storeAndRead = () => photoStore.put({ [key]: bytes }).then(() => photoStore.get(key));
     const copies = await Promise.all(Array.from({ length: 8 }, storeAndRead));
     expect(copies.filter(copy => copy.equals(bytes))).toHaveLength(8);
   });
@@ -33,7 +33,7 @@ function testAsEveryStore(firm) {
   test('removes one key, any number of times', async () => {
     const { photoStore } = firm.server.services;
     const [gone, kept] = [newKey(), newKey()];
-    for (const key of [gone, kept]) await photoStore.put(key, Buffer.from(key));
+    for (const key of [gone, kept]) await photoStore.put({ [key]: Buffer.from(key) });
     for (const key of [gone, gone, newKey()]) await photoStore.remove(key);
     await expect(photoStore.get(gone)).rejects.toThrow(Outage);
     expect(String(await photoStore.get(kept))).toBe(kept);
