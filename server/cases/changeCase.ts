@@ -14,6 +14,7 @@ import { OFFICE } from '../sync/changeFeed';
 import { holdUser } from '../users/accounts';
 import { holdCase, loadCase, lockCase, type StoredCase } from './readCase';
 import { saveChangedCase, saveIfUncontested } from './saveCase';
+import { inTurn } from './turns';
 
 /** One transaction that changes cases on behalf of one user. */
 export interface CaseWork {
@@ -113,7 +114,7 @@ export async function changeCase(
   caseId: string,
   change: Change,
 ): Promise<{ case?: Case }> {
-  const changed = await tryWithoutLock(services, writer, caseId, change);
+  const changed = await inTurn(caseId, () => tryWithoutLock(services, writer, caseId, change));
   if (changed) return { case: changed };
   return workOnCases(services, writer, async work => {
     // The case before the receipt, as `saveIfUncontested` takes them, or a resend could deadlock.

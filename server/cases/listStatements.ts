@@ -28,7 +28,7 @@ export interface Listing {
 const SUMMARY = sql.raw(`(select row_to_json(summary) from (
   select ${selectList('cases', SUMMARY_COLUMNS)}, ${ASSIGNEE_COLUMNS}) summary)`);
 const WITH_ASSIGNEE = sql.raw(JOIN_ASSIGNEE);
-const CLOSED_FOUND = sql`(select count(*) from closed)`;
+const CLOSED_FOUND = sql`(table closed_found)`;
 const COUNT_LIMIT = sql.lit(SEARCH_COUNT_LIMIT);
 
 const PAGE = sql`'[' || array_to_string(summaries[:size], ',') || ']' as cases,
@@ -87,7 +87,8 @@ export function selectSearch(request: ListRequest, piecesQuery: string) {
     ) cases where ${onPage} order by ${order} limit ${pageSize + 1}))`;
   return sql<Listing>`
     with open as (${matching} and ${IS_OPEN}),
-      closed as (${matching} and ${IS_CLOSED} limit ${COUNT_LIMIT} + 1)
+      closed as (${matching} and ${IS_CLOSED} limit ${COUNT_LIMIT} + 1),
+      closed_found as (select count(*) from closed)
     select ${PAGE}, ${talliesOf(sql`open`, request)}, ${CLOSED_FOUND} as closed
     from ${summariesOf(page, request)}`;
 }
