@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import pg from 'pg';
+import pino from 'pino';
 import { Outage } from '../outage';
 import { idParams } from './routes';
 
@@ -52,8 +53,11 @@ class RequestLog extends LogController {
   }
 }
 
+// A write for each line would be a system call for each request. pino flushes the rest on exit.
+const stream = pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 });
+
 export const loggingAt = (level: string) => ({
-  logger: { level, serializers: { req: describeRequest, err: describeError } },
+  logger: { level, stream, serializers: { req: describeRequest, err: describeError } },
   logController: new RequestLog({ disableRequestLogging: true }),
   // Fastify's own counter would repeat across processes and restarts.
   genReqId: () => randomUUID(),
