@@ -35,6 +35,6 @@ export const weekdayOf = (date: string): number =>
 
 export const mondayOf = (date: string): string => addDays(date, -weekdayOf(date));
 
-/** The stamp for an edit: later than the version being edited, so a slow clock cannot lose to it. */
-export const stampAfter = (edited: { updatedAt: string }, now: number): string =>
-  toInstant(Math.max(now, Date.parse(edited.updatedAt) + 1));
+/** When an edit counts as made: after the versions that it edits, so a slow clock cannot lose to them. */
+export const momentAfter = (stamps: string[], now: number): number =>
+  Math.max(now, ...stamps.map(stamp => Date.parse(stamp) + 1));

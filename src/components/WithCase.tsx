@@ -9,11 +9,13 @@ interface Props {
   id: string;
   /** For an editor: it stays open if the case leaves, so that what was entered can still be saved. */
   outlivesCase?: boolean;
+  /** In place of the plain skeleton. */
+  whileLoading?: ReactNode;
   children: (working: WorkingCase) => ReactNode;
 }
 
 /** Renders a screen about one case, or says why it cannot. */
-export function WithCase({ id, outlivesCase, children }: Props) {
+export function WithCase({ id, outlivesCase, whileLoading, children }: Props) {
   const { t } = useText();
   const { working, error, isLoading, retry } = useWorkingCase(id);
   const [lastSeen, setLastSeen] = useState<WorkingCase>();
@@ -21,6 +23,7 @@ export function WithCase({ id, outlivesCase, children }: Props) {
 
   const shown = working ?? lastSeen;
   if (shown) return children(shown);
+  if (isLoading && whileLoading) return whileLoading;
   if (isLoading || error)
     return <LoadingPage title={t('caseDetail.title')} error={error} onRetry={retry} />;
   return (

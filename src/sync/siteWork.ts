@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { v4 as newId } from 'uuid';
 import { z } from 'zod';
-import { SECOND, toInstant } from '../../domain/dates';
+import { momentAfter, SECOND, toInstant } from '../../domain/dates';
 import { Refusal } from '../../domain/errors';
 import { problemsByField } from '../../domain/problems';
 import { siteChangeSchema, type SiteChange } from '../../domain/schemas/change';
@@ -33,13 +33,12 @@ export function createSiteWork(context: SyncContext, sender: Sender, select: Wor
   const queue = () => store.getState().queue;
   const inTurn = pLimit(1);
 
-  /** Later than the version being edited, so that a slow clock cannot lose to it. */
   function nextMoment(seen: CaseRef) {
     const earlier = [
       (store.getState().cases[seen.id] ?? seen).updatedAt,
       ...queue().entries.flatMap(entry => (entry.caseId === seen.id ? entry.queuedAt : [])),
     ];
-    return Math.max(now(), ...earlier.map(stamp => Date.parse(stamp) + 1));
+    return momentAfter(earlier, now());
   }
 
   function entriesFor(seen: CaseRef, compose: Compose): QueueEntry[] {

@@ -1,4 +1,6 @@
+import { DAY } from '../../domain/dates';
 import { ok } from '../support/client';
+import { dayFromToday } from '../support/inputs';
 import { expect, test } from './support/fixtures';
 
 test('a whole visit made offline survives a reload, and arrives once', async ({ visit }) => {
@@ -136,4 +138,15 @@ test('with notifications refused, the list still fills', async ({ firm, open }) 
   await expect(app.row(caseNo)).toHaveText([/^New case/]);
   await app.tap('Mark all read');
   await app.sees('You are up to date');
+});
+
+test('a case turns overdue at midnight, with no signal and no refresh', async ({ firm, open }) => {
+  const { caseNo } = await firm.caseIn('assigned', { dueDate: dayFromToday(1) });
+  const app = await open.phone();
+  await app.page.clock.install();
+  await app.signIn(firm.tech);
+  await expect(app.row(caseNo)).not.toContainText('Overdue');
+  await app.setStandIns({ airplane: 'on' });
+  await app.page.clock.fastForward(2 * DAY);
+  await expect(app.row(caseNo)).toContainText('Overdue');
 });

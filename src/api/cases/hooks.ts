@@ -1,29 +1,46 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { stampAfter, toInstant } from '../../../domain/dates';
+import { momentAfter, toInstant } from '../../../domain/dates';
 import type { CaseSummary } from '../../../domain/schemas/case';
 import type { CaseListQuery } from '../../../domain/schemas/caseFilter';
 import type { NewCase } from '../../../domain/schemas/caseInput';
 import type { ChangeOp, Payloads, SiteChange } from '../../../domain/schemas/change';
-import { caseReplySchema } from '../../../domain/schemas/replies';
+import { caseReplySchema, type CaseListReply } from '../../../domain/schemas/replies';
 import { useUserState, useWorkspace } from '../../hooks/contexts';
 import { KEPT_OFFLINE, STALE_ON } from '../queryCache';
 import { useOnlineWrite } from '../useOnlineWrite';
 import { changeCall, getCases, postCase } from './requests';
+
+const LISTS = [STALE_ON.change, 'cases'];
 
 export function useCasePages(query: Partial<CaseListQuery>, enabled: boolean) {
   const { http } = useWorkspace();
   return useInfiniteQuery({
     ...(!query.q && KEPT_OFFLINE),
     enabled,
-    queryKey: [STALE_ON.change, 'cases', query],
+    queryKey: [...LISTS, query],
     queryFn: ({ pageParam, signal }) =>
-      getCases(http, { ...query, cursor: pageParam || undefined }, signal),
+      getCases(
+        http,
+        { ...query, ...(pageParam ? { cursor: pageParam, limit: 100 } : { limit: 20 }) },
+        signal,
+      ),
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     placeholderData: keepPreviousData,
   });
 }
+
+export const useListedCase = (id: string): CaseSummary | undefined =>
+  useWorkspace()
+    .queries.getQueriesData<InfiniteData<CaseListReply>>({ queryKey: LISTS })
+    .flatMap(([, data]) => data?.pages.flatMap(page => page.cases) ?? [])
+    .find(row => row.id === id);
 
 /** The case with the user's unsent work laid over it, kept current while the caller is mounted. */
 export function useWorkingCase(id: string) {
@@ -53,7 +70,7 @@ export function useCreateCase() {
 export function useOfficeChange(record: Pick<CaseSummary, 'id' | 'updatedAt'>) {
   const { shelf, now } = useWorkspace();
   const write = useOnlineWrite(async (http, [op, body]: [ChangeOp, object], key) => {
-    const updatedAt = stampAfter(record, now());
+    const updatedAt = toInstant(momentAfter([record.updatedAt], now()));
     const reply = await http.request(
       changeCall(record.id, op, { ...body, updatedAt }, key),
       caseReplySchema,

@@ -6,6 +6,7 @@ import {
   userReplySchema,
 } from '../../../domain/schemas/replies';
 import type { NewStaff, StaffEdit } from '../../../domain/schemas/user';
+import { asFailure } from '../failure';
 import type { HttpClient } from '../httpClient';
 
 export const getStaff = (http: HttpClient) => http.request({ url: '/users' }, staffListReplySchema);
@@ -29,9 +30,16 @@ export async function postPasswordReset(
 }
 
 export async function postStaff(http: HttpClient, data: NewStaff, key: string): Promise<string> {
-  const reply = await http.request(
-    { method: 'POST', url: '/users', data, key },
-    newStaffReplySchema,
-  );
-  return reply.temporaryPassword ?? postPasswordReset(http, data.id, newId());
+  try {
+    const reply = await http.request(
+      { method: 'POST', url: '/users', data, key },
+      newStaffReplySchema,
+    );
+    if (reply.temporaryPassword) return reply.temporaryPassword;
+  } catch (error) {
+    if (asFailure(error).code !== 'already_exists') throw error;
+    // The form was changed after its first reply was lost.
+    await patchStaff(http, data, newId());
+  }
+  return postPasswordReset(http, data.id, newId());
 }

@@ -5,6 +5,7 @@ import { WithCase } from '../../components/WithCase';
 import { useAction } from '../../hooks/useAction';
 import { useGoTo, type ScreenProps } from '../../navigation/routes';
 import { CaseView } from './CaseView';
+import { CasePreview } from './components/CasePreview';
 
 export function CaseScreen({ route, navigation }: ScreenProps<'Case'>) {
   const { caseId, assigneeId } = route.params;
@@ -21,15 +22,10 @@ export function CaseScreen({ route, navigation }: ScreenProps<'Case'>) {
     if (next) goTo.anotherCase({ ...route.params, caseId: next.id });
   });
 
+  const onBack = isDesk ? undefined : navigation.goBack;
   return isDesk && !isTopCase ? null : (
-    <WithCase key={caseId} id={caseId}>
-      {working => (
-        <CaseView
-          {...working}
-          onBack={isDesk ? undefined : navigation.goBack}
-          onReviewed={reviewNext}
-        />
-      )}
+    <WithCase key={caseId} id={caseId} whileLoading={<CasePreview id={caseId} onBack={onBack} />}>
+      {working => <CaseView {...working} onBack={onBack} onReviewed={reviewNext} />}
     </WithCase>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { isOffered } from '../../../domain/access';
@@ -21,6 +21,7 @@ import { ReportButton } from '../report/components/ReportButton';
 import { SignOffPart } from '../report/components/SignOffPart';
 import { AdminFooter } from './components/AdminFooter';
 import { CaseHead } from './components/CaseHead';
+import type { PartProps } from './components/CasePart';
 import { CheckInForm } from './components/CheckInForm';
 import { CheckInsPart } from './components/CheckInsPart';
 import { HistoryPart } from './components/HistoryPart';
@@ -28,6 +29,17 @@ import { NotesPart } from './components/NotesPart';
 import { ProgressCard } from './components/ProgressCard';
 import { StatusFooter } from './components/StatusFooter';
 import { TechnicianFooter } from './components/TechnicianFooter';
+
+const LowerParts = memo(function LowerParts(part: PartProps) {
+  return (
+    <>
+      <FindingsPart {...part} />
+      <SignOffPart {...part} />
+      <NotesPart {...part} />
+      <HistoryPart {...part} />
+    </>
+  );
+});
 
 interface Props extends WorkingCase {
   onBack?: () => void;
@@ -45,14 +57,19 @@ export function CaseView({ record, pending, onBack, onReviewed }: Props) {
   const animated = !useReducedMotion();
   const scroll = useRef<ScrollView>(null);
   const heightAbovePhotos = useRef(0);
-  // The first paint holds only what fits on a phone's screen.
-  const showsAllParts = useDeferredValue(true, false);
   const canEdit = isOffered(record, 'saveItem', user);
   const canManage = isOffered(record, 'edit', user);
-  const part = { record, pending, today, canEdit };
+  const part = useMemo(
+    () => ({ record, pending, today, canEdit }),
+    [record, pending, today, canEdit],
+  );
+  // Opening paints the head first, and a save paints its photo or item first. The rest follows.
+  const later = useDeferredValue<PartProps | null>(part, null);
+
+  const checkIn = useCallback(() => setIsCheckingIn(true), []);
 
   function fix(requirement: SubmitRequirement) {
-    if (requirement === 'check_in') setIsCheckingIn(true);
+    if (requirement === 'check_in') checkIn();
     else if (requirement === 'photo') capture.offer();
     else goTo.screen('Item', { caseId: record.id, kind: requirement });
   }
@@ -77,23 +94,20 @@ export function CaseView({ record, pending, onBack, onReviewed }: Props) {
           onLayout={event => (heightAbovePhotos.current = event.nativeEvent.layout.height)}
         >
           <ConnectionBanner onlyOffline />
-          <CaseHead record={record} today={today} />
-          <ProgressCard record={record} />
-          {showsAllParts ? <CheckInsPart {...part} onCheckIn={() => fix('check_in')} /> : null}
+          <CaseHead record={later?.record ?? record} today={today} />
+          {later ? <ProgressCard record={record} /> : null}
+          {later ? <CheckInsPart {...later} onCheckIn={checkIn} /> : null}
         </Column>
-        {showsAllParts ? (
+        {later ? (
           <>
             <PhotosPart {...part} capture={capture} />
             <ItemsPart {...part} />
-            <FindingsPart {...part} />
-            <SignOffPart {...part} />
-            <NotesPart {...part} />
-            <HistoryPart {...part} />
+            <LowerParts {...later} />
           </>
         ) : null}
       </PageScroll>
-      {canEdit ? <TechnicianFooter record={record} onFix={fix} /> : null}
-      {canManage ? <AdminFooter record={record} onReviewed={onReviewed} /> : null}
+      {later && canEdit ? <TechnicianFooter record={record} onFix={fix} /> : null}
+      {later && canManage ? <AdminFooter record={record} onReviewed={onReviewed} /> : null}
       {canEdit || canManage ? null : <StatusFooter record={record} pending={pending} />}
 
       <CaptureSheet capture={capture} />

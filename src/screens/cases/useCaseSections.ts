@@ -4,13 +4,16 @@ import type { CaseFilter } from '../../../domain/schemas/caseFilter';
 import { useCasePages } from '../../api/cases/hooks';
 import { localFailure } from '../../api/failure';
 import { useIsAdmin, useIsOnline, useUserState, useWorkspace } from '../../hooks/contexts';
+import { useLaggingUserState } from '../../hooks/useLaggingUserState';
 import { isFiltered, isSectionShown, listHeld, rowsIn, type ListHead } from './sections';
+
+const selectNothing = () => undefined;
 
 /** A technician's list comes from the phone. Only older closed cases need the server. */
 function useHeldHead({ view, q }: CaseFilter, today: string) {
   const { selectCases } = useWorkspace();
   const isAdmin = useIsAdmin();
-  const working = useUserState(state => (isAdmin ? undefined : selectCases(state)));
+  const working = useLaggingUserState(isAdmin ? selectNothing : selectCases);
   const hasSynced = useUserState(state => state.link.epoch !== null);
   const closedCount = useUserState(state => state.link.closedCount);
 
@@ -54,7 +57,7 @@ function useSection(
   const first = rowsIn(status, head?.cases);
   const isPaged = isShown && isOpen && first.length < count;
   const sort = status === 'closed' ? 'last_closed' : undefined;
-  const pages = useCasePages({ ...filter, status, sort }, isPaged);
+  const pages = useCasePages({ ...filter, status, sort, counts: false }, isPaged);
   const paged =
     isPaged && !pages.isPlaceholderData && pages.data?.pages.flatMap(page => page.cases);
   const data = isOpen ? paged || first : [];

@@ -43,7 +43,7 @@ export const itemFormValuesOf = (
   inspectionDate: item.inspectionDate ?? '',
   readingLabel: item.readingLabel ?? '',
   readingValue: String(item.readingValue ?? ''),
-  readingUnit: item.readingUnit ?? (item.readingValue == null ? '%' : 'other'),
+  readingUnit: item.readingUnit ?? (item.readingLabel ? 'other' : '%'),
   readingUnitName: item.readingUnitName ?? '',
   readingType: item.readingType ?? null,
   readingQualifier: item.readingQualifier ?? null,

@@ -1,4 +1,5 @@
-import type { Case } from '../../../../domain/schemas/case';
+import { memo } from 'react';
+import type { Case, CaseSummary } from '../../../../domain/schemas/case';
 import { firstPhoneNumber } from '../../../../domain/typedInput';
 import { formatDate, formatDayAndTime } from '../../../../locales/dateText';
 import {
@@ -36,7 +37,13 @@ function Contact({ label, name, phone }: { label: string; name: string; phone: s
   ) : null;
 }
 
-export function CaseHead({ record, today }: { record: Case; today: string }) {
+export const CaseHead = memo(function CaseHead({
+  record,
+  today,
+}: {
+  record: CaseSummary & Partial<Case>;
+  today: string;
+}) {
   const { t } = useText();
   const isAdmin = useIsAdmin();
   const { status, cancelReason, returnComment, nextVisitAt } = record;
@@ -83,8 +90,8 @@ export function CaseHead({ record, today }: { record: Case; today: string }) {
         />
         <Contact
           label={t('caseDetail.secondContact')}
-          name={record.secondContactName}
-          phone={record.secondContactPhone}
+          name={record.secondContactName ?? ''}
+          phone={record.secondContactPhone ?? ''}
         />
         {record.accessNote ? (
           <Fact label={t('fields.accessNote')} value={record.accessNote} />
@@ -92,4 +99,4 @@ export function CaseHead({ record, today }: { record: Case; today: string }) {
       </GlassCard>
     </>
   );
-}
+});

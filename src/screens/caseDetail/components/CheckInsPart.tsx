@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatDayAndTime } from '../../../../locales/dateText';
 import { QueueTag } from '../../../components/QueueTag';
 import { AppText, Column, IconTile, Row } from '../../../components/ui';
@@ -7,7 +8,7 @@ import { entryAbout } from '../pending';
 import { CasePart, type PartProps } from './CasePart';
 import { NoAccessChip } from './NoAccessChip';
 
-export function CheckInsPart({
+export const CheckInsPart = memo(function CheckInsPart({
   record,
   pending,
   today,
@@ -45,4 +46,4 @@ export function CheckInsPart({
       {canEdit ? <NoAccessChip record={record} /> : null}
     </CasePart>
   );
-}
+});
