@@ -1,7 +1,8 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { describeFailure } from '../api/failure';
 import { useToast } from '../components/ui';
 import { useText } from '../text';
+import { useStableCallback } from './useStableCallback';
 
 /** For a button outside a form: a second tap is ignored while it runs, and a failure is shown. */
 export function useAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
@@ -21,8 +22,5 @@ export function useAction<Args extends unknown[]>(action: (...args: Args) => Pro
       setIsBusy((isRunning.current = false));
     }
   }
-  // One function for the component's life, so that memoised children are not drawn again.
-  const latest = useRef(run);
-  useLayoutEffect(() => void (latest.current = run));
-  return [useCallback((...args: Args) => latest.current(...args), []), isBusy] as const;
+  return [useStableCallback(run), isBusy] as const;
 }

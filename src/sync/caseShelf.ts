@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { caseSchema, type Case } from '../../domain/schemas/case';
 import { casesForgotten, casesReceived } from '../redux/cases/slice';
@@ -21,6 +22,8 @@ export function createCaseShelf(context: SyncContext, photos: PhotoCache) {
   const { device, disk, places, store, actor } = context;
   const keyOf = (id: string) => places.keys.cases + id;
   const heldCopy = (id: string) => store.getState().cases[id];
+  // Records that have not changed stay the same objects, so that screens need not redraw them.
+  const keepingIdentity = (fresh: Case) => ({ ...replaceEqualDeep(heldCopy(fresh.id), fresh) });
   const inTurn = pLimit(1);
   /** Cases whose copy on disk is behind the store's. */
   const unsaved = new Set<string>();
@@ -73,7 +76,7 @@ export function createCaseShelf(context: SyncContext, photos: PhotoCache) {
     if (accepted.length === 0) return;
     for (const fresh of accepted) await rescue(fresh.id, fresh);
     await dropWhatSurvived(accepted);
-    store.dispatch(casesReceived(accepted));
+    store.dispatch(casesReceived(accepted.map(keepingIdentity)));
     for (const { id } of accepted) unsaved.add(id);
     await flush();
   }

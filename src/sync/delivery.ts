@@ -1,8 +1,8 @@
 import { writeReplySchema, type WriteReply } from '../../domain/schemas/replies';
 import { changeCall } from '../api/cases/requests';
+import type { Call } from '../api/exchange';
 import { localFailure } from '../api/failure';
 import { downloadCases } from '../api/sync/requests';
-import { sendingProgressed } from '../redux/activity/slice';
 import type { QueueEntry } from '../redux/queue/entry';
 import type { CaseShelf } from './caseShelf';
 import type { SyncContext } from './context';
@@ -12,7 +12,9 @@ import { dropEntries } from './removal';
 // Anyone's `{}` would pass the plain schema, and an entry leaves only on our own server's word.
 const verdictSchema = writeReplySchema.refine(reply => reply.case ?? reply.replayed);
 
-export type Deliver = (entry: QueueEntry, signal: AbortSignal) => Promise<void>;
+type Control = Pick<Call, 'signal' | 'onUploadProgress'>;
+
+export type Deliver = (entry: QueueEntry, control: Control) => Promise<void>;
 
 /** Sends one entry and, once the server has it, stores the reply and removes the entry. */
 export function createDelivery(
@@ -20,7 +22,7 @@ export function createDelivery(
   shelf: CaseShelf,
   photos: PhotoCache,
 ): Deliver {
-  const { device, places, store, http } = context;
+  const { device, places, http } = context;
 
   /** An entry can outlive its uploaded photo if the disk was too full for the shorter queue. */
   async function findUploaded(caseId: string, photoId: string): Promise<WriteReply> {
@@ -30,8 +32,8 @@ export function createDelivery(
     return { case: record };
   }
 
-  async function send(entry: QueueEntry, signal: AbortSignal) {
-    const call = { ...changeCall(entry.caseId, entry.op, entry.payload, entry.id), signal };
+  async function send(entry: QueueEntry, control: Control) {
+    const call = { ...changeCall(entry.caseId, entry.op, entry.payload, entry.id), ...control };
     if (entry.op !== 'addPhoto') return http.request(call, verdictSchema);
 
     const path = places.unsentPhoto(entry.payload.id);
@@ -40,13 +42,11 @@ export function createDelivery(
     const data = new FormData();
     data.append('meta', JSON.stringify({ ...entry.payload, file: undefined }));
     await device.files.appendTo(data, 'file', { path, name: 'photo.jpg', type: 'image/jpeg' });
-    const onUploadProgress = (fraction: number) =>
-      store.dispatch(sendingProgressed({ id: entry.id, fraction }));
-    return http.request({ ...call, data, onUploadProgress }, verdictSchema);
+    return http.request({ ...call, data }, verdictSchema);
   }
 
-  return async (entry, signal) => {
-    const reply = await send(entry, signal);
+  return async (entry, control) => {
+    const reply = await send(entry, control);
     if (reply.case) await shelf.update(reply.case);
     if (reply.case && reply.objectKey && entry.op === 'addPhoto') {
       await photos.keepUploaded(entry.payload.id, reply.objectKey).catch(() => undefined);

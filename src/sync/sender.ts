@@ -8,8 +8,10 @@ import type { Deliver } from './delivery';
 import { unblockedEntries, withDependents } from './order';
 import { dropObsolete } from './removal';
 
-// Two uploads keep the link busy while one waits for its reply. Small writes have their own lane.
-const LANE_WIDTH = { upload: 2, write: 2 };
+// Small writes have their own lane. An upload that has sent its last byte makes way for the next,
+// so the link stays busy while replies are awaited and stored.
+const SENDING_AT_ONCE = 2;
+const MOST_IN_FLIGHT = 6;
 
 const laneOf = (entry: QueueEntry) => (entry.op === 'addPhoto' ? 'upload' : 'write');
 
@@ -83,12 +85,19 @@ export function createSender(context: SyncContext, deliver: Deliver) {
     // One write a case at a time keeps its history in the order in which the work was done.
     if (lane === 'write' && beside.some(flight => flight.entry.caseId === entry.caseId))
       return false;
-    return beside.length < LANE_WIDTH[lane];
+    const sending = beside.filter(
+      flight => store.getState().activity.sending[flight.entry.id] !== 1,
+    );
+    return sending.length < SENDING_AT_ONCE && beside.length < MOST_IN_FLIGHT;
   }
 
   function launch(entry: QueueEntry) {
     const controller = new AbortController();
-    const landing = deliver(entry, controller.signal)
+    const onUploadProgress = (fraction: number) => {
+      store.dispatch(sendingProgressed({ id: entry.id, fraction }));
+      if (fraction === 1) pump();
+    };
+    const landing = deliver(entry, { signal: controller.signal, onUploadProgress })
       .catch((error: unknown) => handleFailure(entry, asFailure(error)))
       .finally(() => {
         flights.delete(entry.id);

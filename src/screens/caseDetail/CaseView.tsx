@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { isOffered } from '../../../domain/access';
@@ -7,6 +7,7 @@ import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { Sheet } from '../../components/Sheet';
 import { Column, Page, PageHeader, PageScroll } from '../../components/ui';
 import { useUser } from '../../hooks/contexts';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useToday } from '../../hooks/useToday';
 import { useGoTo } from '../../navigation/routes';
 import type { WorkingCase } from '../../sync/replay';
@@ -16,30 +17,16 @@ import { ItemsPart } from '../items/components/ItemsPart';
 import { CaptureSheet } from '../photos/components/CaptureSheet';
 import { PhotosPart } from '../photos/components/PhotosPart';
 import { useCapture } from '../photos/useCapture';
-import { FindingsPart } from '../report/components/FindingsPart';
 import { ReportButton } from '../report/components/ReportButton';
-import { SignOffPart } from '../report/components/SignOffPart';
 import { AdminFooter } from './components/AdminFooter';
 import { CaseHead } from './components/CaseHead';
 import type { PartProps } from './components/CasePart';
 import { CheckInForm } from './components/CheckInForm';
 import { CheckInsPart } from './components/CheckInsPart';
-import { HistoryPart } from './components/HistoryPart';
-import { NotesPart } from './components/NotesPart';
+import { LowerParts } from './components/LowerParts';
 import { ProgressCard } from './components/ProgressCard';
 import { StatusFooter } from './components/StatusFooter';
 import { TechnicianFooter } from './components/TechnicianFooter';
-
-const LowerParts = memo(function LowerParts(part: PartProps) {
-  return (
-    <>
-      <FindingsPart {...part} />
-      <SignOffPart {...part} />
-      <NotesPart {...part} />
-      <HistoryPart {...part} />
-    </>
-  );
-});
 
 interface Props extends WorkingCase {
   onBack?: () => void;
@@ -63,16 +50,16 @@ export function CaseView({ record, pending, onBack, onReviewed }: Props) {
     () => ({ record, pending, today, canEdit }),
     [record, pending, today, canEdit],
   );
-  // Opening paints the head first, and a save paints its photo or item first. The rest follows.
+  // Opening paints the head first, and a save paints its item first. The rest follows.
   const later = useDeferredValue<PartProps | null>(part, null);
 
   const checkIn = useCallback(() => setIsCheckingIn(true), []);
 
-  function fix(requirement: SubmitRequirement) {
+  const fix = useStableCallback((requirement: SubmitRequirement) => {
     if (requirement === 'check_in') checkIn();
     else if (requirement === 'photo') capture.offer();
     else goTo.screen('Item', { caseId: record.id, kind: requirement });
-  }
+  });
 
   function finishCheckIn() {
     setIsCheckingIn(false);
@@ -100,7 +87,7 @@ export function CaseView({ record, pending, onBack, onReviewed }: Props) {
         </Column>
         {later ? (
           <>
-            <PhotosPart {...part} capture={capture} />
+            <PhotosPart {...later} capture={capture} />
             <ItemsPart {...part} />
             <LowerParts {...later} />
           </>

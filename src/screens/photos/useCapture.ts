@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { v4 as newId } from 'uuid';
 import { toInstant } from '../../../domain/dates';
 import { Refusal } from '../../../domain/errors';
@@ -63,7 +63,10 @@ export function useCapture(record: Case) {
       toast({ text: t('photos.unreadable', { count: unreadable }), isError: true });
   });
 
-  return { from, isBusy, sheet, offer: () => setSheet({}), dismiss: () => setSheet(undefined) };
+  return useMemo(
+    () => ({ from, isBusy, sheet, offer: () => setSheet({}), dismiss: () => setSheet(undefined) }),
+    [from, isBusy, sheet],
+  );
 }
 
 export type Capture = ReturnType<typeof useCapture>;

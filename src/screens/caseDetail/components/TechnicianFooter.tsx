@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   missingForSubmit,
@@ -36,6 +36,28 @@ interface Props {
   onFix: (requirement: SubmitRequirement) => void;
 }
 
+const Requirement = memo(function Requirement({
+  requirement,
+  isMet,
+  onFix,
+}: Pick<Props, 'onFix'> & { requirement: SubmitRequirement; isMet: boolean }) {
+  const { t } = useText();
+  const color = isMet ? 'success' : 'secondary';
+  const name = t(`submit.short.${requirement}`);
+  return (
+    <Tappable
+      aria-label={t(isMet ? 'submit.met' : 'submit.unmet', { name })}
+      onPress={() => onFix(requirement)}
+      style={styles.requirement}
+    >
+      <Icon name={isMet ? 'circleCheck' : 'circle'} size={16} color={colors[color]} />
+      <AppText variant="meta" color={color}>
+        {name}
+      </AppText>
+    </Tappable>
+  );
+});
+
 export function TechnicianFooter({ record, onFix }: Props) {
   const { t } = useText();
   const { work } = useWorkspace();
@@ -58,24 +80,14 @@ export function TechnicianFooter({ record, onFix }: Props) {
   return (
     <PageFooter>
       <Row wrap spread style={styles.checklist}>
-        {SUBMIT_REQUIREMENTS.map(requirement => {
-          const isMet = !missing.includes(requirement);
-          const color = isMet ? 'success' : 'secondary';
-          const name = t(`submit.short.${requirement}`);
-          return (
-            <Tappable
-              key={requirement}
-              aria-label={t(isMet ? 'submit.met' : 'submit.unmet', { name })}
-              onPress={() => onFix(requirement)}
-              style={styles.requirement}
-            >
-              <Icon name={isMet ? 'circleCheck' : 'circle'} size={16} color={colors[color]} />
-              <AppText variant="meta" color={color}>
-                {name}
-              </AppText>
-            </Tappable>
-          );
-        })}
+        {SUBMIT_REQUIREMENTS.map(each => (
+          <Requirement
+            key={each}
+            requirement={each}
+            isMet={!missing.includes(each)}
+            onFix={onFix}
+          />
+        ))}
       </Row>
       <ButtonRow>
         {needsCheckIn ? (

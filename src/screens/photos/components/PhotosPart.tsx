@@ -40,7 +40,7 @@ const Cell = memo(function Cell({ photo, label, entry, onOpen }: CellProps) {
   );
 });
 
-export function PhotosPart({
+export const PhotosPart = memo(function PhotosPart({
   record,
   pending,
   today,
@@ -82,4 +82,4 @@ export function PhotosPart({
       </VisitGroups>
     </CasePart>
   );
-}
+});
