@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/chromium';
+import { chromiumOptions } from './dev/chromium';
 import { loadEnvFile } from './server/config';
 
 loadEnvFile();
@@ -14,5 +14,5 @@ export default defineConfig({
   // Generous, so that a busy machine makes a test slow rather than red.
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  use: { actionTimeout: 30_000, launchOptions: { executablePath: findChromium() } },
+  use: { actionTimeout: 30_000, launchOptions: chromiumOptions() },
 });

@@ -37,4 +37,3 @@ export const checkInInputSchema = z
       }
     }
   });
-export type CheckInInput = z.infer<typeof checkInInputSchema>;

@@ -21,4 +21,3 @@ export const noteInputSchema = z
     path: ['text'],
     message: problem('required'),
   });
-export type NoteInput = z.infer<typeof noteInputSchema>;

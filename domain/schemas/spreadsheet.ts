@@ -108,7 +108,6 @@ const importedCaseSchema = z.object({
   assigneeId: z.string().nullable(),
   assigneeName: z.string().nullable(),
 });
-export type ImportedCase = z.infer<typeof importedCaseSchema>;
 
 /** A row is skipped, has errors, or becomes a case: never two of these. */
 const importRowSchema = z.object({
@@ -150,4 +149,3 @@ export const templateQuerySchema = z.object({
 });
 
 export const exportQuerySchema = caseFilterSchema.extend(templateQuerySchema.shape);
-export type ExportQuery = z.infer<typeof exportQuerySchema>;

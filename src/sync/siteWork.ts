@@ -159,5 +159,3 @@ export function createSiteWork(context: SyncContext, sender: Sender, select: Wor
     settled: () => inTurn(() => undefined),
   };
 }
-
-export type SiteWork = ReturnType<typeof createSiteWork>;

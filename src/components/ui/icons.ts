@@ -4,7 +4,6 @@ import arrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ban from 'lucide-react-native/icons/ban';
 import bell from 'lucide-react-native/icons/bell';
 import building from 'lucide-react-native/icons/building-2';
-import calendar from 'lucide-react-native/icons/calendar';
 import calendarCheck from 'lucide-react-native/icons/calendar-check';
 import calendarClock from 'lucide-react-native/icons/calendar-clock';
 import camera from 'lucide-react-native/icons/camera';
@@ -25,7 +24,6 @@ import copy from 'lucide-react-native/icons/copy';
 import doorClosed from 'lucide-react-native/icons/door-closed';
 import download from 'lucide-react-native/icons/download';
 import droplets from 'lucide-react-native/icons/droplets';
-import ellipsis from 'lucide-react-native/icons/ellipsis';
 import eye from 'lucide-react-native/icons/eye';
 import eyeOff from 'lucide-react-native/icons/eye-off';
 import fileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -42,7 +40,6 @@ import lock from 'lucide-react-native/icons/lock';
 import logOut from 'lucide-react-native/icons/log-out';
 import mail from 'lucide-react-native/icons/mail';
 import mapPin from 'lucide-react-native/icons/map-pin';
-import messageSquare from 'lucide-react-native/icons/message-square';
 import minus from 'lucide-react-native/icons/minus';
 import penLine from 'lucide-react-native/icons/pen-line';
 import pencil from 'lucide-react-native/icons/pencil';
@@ -76,7 +73,6 @@ export const ICONS = {
   ban,
   bell,
   building,
-  calendar,
   calendarCheck,
   calendarClock,
   camera,
@@ -97,7 +93,6 @@ export const ICONS = {
   doorClosed,
   download,
   droplets,
-  ellipsis,
   eye,
   eyeOff,
   fileSpreadsheet,
@@ -114,7 +109,6 @@ export const ICONS = {
   logOut,
   mail,
   mapPin,
-  messageSquare,
   minus,
   penLine,
   pencil,

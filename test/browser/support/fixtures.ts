@@ -6,10 +6,21 @@ import { startProductionServer } from './productionServer';
 import { screenOf } from './screen';
 
 export const test = base.extend({
-  /** A real server on an empty database, with an administrator and two technicians. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
-  async firm({}, use) {
-    const server = await startProductionServer(process.env.INSTALLATION);
+  servers: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
+    async ({}, use) => {
+      const server = await startProductionServer(process.env.INSTALLATION);
+      const site = await serveDevSite(join(process.env.INSTALLATION, 'phone'), server.url);
+      await use({ server, site });
+      await Promise.all([site.stop(), server.stop()]);
+    },
+    { scope: 'worker' },
+  ],
+
+  /** An empty firm on the real server, with an administrator and two technicians. */
+  async firm({ servers: { server } }, use) {
+    // Tried again if it meets the server's reminder sweep in a deadlock.
+    await expect(server.empty).toPass();
     const admin = await addPerson(server, 'admin', { name: 'Grace Lam' });
     const tech = await addPerson(server, 'technician', { name: 'Tom Tsang' });
     const other = await addPerson(server, 'technician', { name: 'Una Wu' });
@@ -21,12 +32,10 @@ export const test = base.extend({
       caseIn: (status, fields?) => caseIn(status, admin, tech, fields),
       stored: ({ id }) => readCase(admin, id),
     });
-    await server.stop();
   },
 
   /** Opens the app on a new device. No page may throw or break its content security policy. */
-  async open({ browser, firm }, use, testInfo) {
-    const site = await serveDevSite(join(process.env.INSTALLATION, 'phone'), firm.server.url);
+  async open({ browser, firm, servers: { site } }, use, testInfo) {
     const pages = [];
     const faults = [];
 
@@ -69,7 +78,6 @@ export const test = base.extend({
         await page.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
       await page.context().close();
     }
-    await site.stop();
     expect(faults).toEqual([]);
   },
 

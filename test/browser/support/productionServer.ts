@@ -1,6 +1,11 @@
+import { sql } from 'kysely';
 import { createScratchDatabase } from '../../../dev/postgres';
 import { connect } from '../../../server/db/connection';
 import { launchServer } from '../../support/installation';
+
+const EMPTY_EVERY_TABLE = sql`
+  truncate users, case_counters, sign_in_failures, company cascade;
+  insert into company default values`;
 
 /** The built server in a process of its own, on a throw-away database. */
 export async function startProductionServer(folder) {
@@ -12,6 +17,7 @@ export async function startProductionServer(folder) {
     url,
     now: Date.now,
     services: { db },
+    empty: () => EMPTY_EVERY_TABLE.execute(db),
     stop: () => Promise.all([stop('SIGKILL'), db.destroy()]).then(database.drop),
   };
 }
