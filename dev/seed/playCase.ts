@@ -24,18 +24,19 @@ function pictureOf(scene: SceneName, seed: number) {
 
 function marksOn(scene: SceneName, value: number): Mark[] {
   const { x, y } = SCENES[scene].stain;
-  const side = y < 0.5 ? 1 : -1;
+  // Towards the middle, which is what a square thumbnail shows.
+  const [across, side] = [Math.sign(0.5 - x), Math.sign(0.5 - y)];
   return [
     { type: 'circle', cx: x, cy: y, r: 0.17, color: 'red' },
     {
       type: 'arrow',
-      x1: x - 0.26,
+      x1: x + across * 0.26,
       y1: y + side * 0.34,
-      x2: x - 0.08,
+      x2: x + across * 0.08,
       y2: y + side * 0.1,
       color: 'yellow',
     },
-    { type: 'text', x: x - 0.27, y: y + side * 0.41, value: `${value}%`, color: 'yellow' },
+    { type: 'text', x: x + across * 0.27, y: y + side * 0.41, value: `${value}%`, color: 'yellow' },
   ];
 }
 
