@@ -23,6 +23,9 @@ export const hongKongTime = (moment: Moment): string => wallClock(moment).slice(
 export const hongKongMoment = (date: string, time = '00:00'): number =>
   Date.parse(`${date}T${time}:00.000Z`) - HONG_KONG_OFFSET;
 
+/** The instant at which this date begins in Hong Kong. */
+export const midnightOf = (date: string): string => toInstant(hongKongMoment(date));
+
 export const addDays = (date: string, days: number): string =>
   hongKongDate(hongKongMoment(date) + days * DAY);
 

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { addDays, hongKongMoment, toInstant } from '../../domain/dates';
+import { addDays, midnightOf } from '../../domain/dates';
 import { lastDueSoonDate, PENDING_STATUSES } from '../../domain/due';
 import type { CaseFilter, CaseView } from '../../domain/schemas/caseFilter';
 import type { Actor } from '../../domain/schemas/user';
@@ -14,8 +14,6 @@ export const allOf = (conditions: Condition[]): RawBuilder<boolean> =>
 export const IS_OPEN = sql`cases.status < 'closed'`;
 export const IS_CLOSED = sql`cases.status = 'closed'`;
 export const IS_PENDING = sql`cases.status in (${sql.join(PENDING_STATUSES.map(sql.lit))})`;
-
-const midnightOf = (date: string) => toInstant(hongKongMoment(date));
 
 /** The SQL form of the domain's `IS_IN_VIEW`. A test holds the two together. */
 export const VIEW_CONDITIONS: Record<CaseView, (today: string) => Condition> = {

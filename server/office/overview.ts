@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { addDays, hongKongMoment, mondayOf, toInstant } from '../../domain/dates';
+import { addDays, midnightOf, mondayOf } from '../../domain/dates';
 import {
   AGENDA_DAYS,
   AGENDA_ROWS_PER_DAY,
@@ -14,9 +14,7 @@ import type { Database } from '../db/connection';
 function periods(first: string, days: number, count: number) {
   const rows = Array.from({ length: count }, (_, index) => {
     const start = addDays(first, index * days);
-    const [since, until] = [start, addDays(start, days)].map(date =>
-      toInstant(hongKongMoment(date)),
-    );
+    const [since, until] = [start, addDays(start, days)].map(midnightOf);
     return { start, since, until };
   });
   return sql`json_to_recordset(${JSON.stringify(rows)})

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { hongKongDate, hongKongMoment, toInstant } from '../../domain/dates';
+import { hongKongDate, midnightOf, toInstant } from '../../domain/dates';
 import { IS_CLOSED } from '../cases/filters';
 import { lockCase } from '../cases/readCase';
 import { saveChangedCase } from '../cases/saveCase';
@@ -17,7 +17,7 @@ async function findOldCases(db: Database, closedBefore: string) {
   const { rows } = await sql<OldCase>`
     select id, "caseNo", "closedAt", (select count(*) from photos where "caseId" = cases.id) as photos
     from cases
-    where ${IS_CLOSED} and "closedAt" < ${toInstant(hongKongMoment(closedBefore))}
+    where ${IS_CLOSED} and "closedAt" < ${midnightOf(closedBefore)}
       and not exists (select from history where "caseId" = cases.id and action = 'erased')
     order by "closedAt", serial`.execute(db);
   return rows;

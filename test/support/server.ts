@@ -6,7 +6,7 @@ import { readSettings } from '../../server/config';
 import { startServer } from '../../server/startServer';
 
 /** The real server on a throw-away database and photo folder, with a clock that tests can move. */
-export async function startTestServer(environment = {}, options = {}) {
+export async function startTestServer(environment = {}) {
   const database = await createScratchDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'tidemark-test-'));
   const settings = readSettings({
@@ -17,7 +17,7 @@ export async function startTestServer(environment = {}, options = {}) {
   });
   let frozenAt;
   const now = () => frozenAt ?? Date.now();
-  const server = await startServer(settings, { now, logLevel: 'error', ...options });
+  const server = await startServer(settings, { now, logLevel: 'error' });
   return {
     ...server,
     settings,
