@@ -1,4 +1,5 @@
 const { serverUrl, version } = require('./phone.config');
+const reactCompiler = require('./reactCompiler.config');
 
 module.exports = api => {
   if (api.env('production') && serverUrl && URL.parse(serverUrl)?.protocol !== 'https:') {
@@ -7,6 +8,8 @@ module.exports = api => {
   return {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
+      // First, because it needs the source as it was written.
+      reactCompiler,
       ['transform-define', { __TIDEMARK_SERVER_URL__: serverUrl, __TIDEMARK_VERSION__: version }],
       // zod uses `export * as`, which the preset does not transform.
       '@babel/plugin-transform-export-namespace-from',

@@ -22,7 +22,13 @@ export default defineConfig(
   {
     files: ['App.tsx', '{dev,src,web}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      // React Compiler assumes these.
+      'react-hooks/immutability': 'error',
+      'react-hooks/purity': 'error',
+    },
   },
   {
     files: ['*.config.js', '*.cjs'],

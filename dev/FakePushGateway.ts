@@ -1,6 +1,6 @@
 import { SECOND } from '../domain/dates';
 import type { PushGateway, PushMessage, ScheduledMessage } from '../src/device/push';
-import { createSignal } from '../src/device/signal';
+import { createSignal } from '../src/signal';
 
 /** Shows notifications as a banner on the page. A test can script one with `show` or `tap`. */
 export class FakePushGateway implements PushGateway {

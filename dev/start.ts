@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import react from '@vitejs/plugin-react';
-import { createServer } from 'vite';
+import { createServer, mergeConfig } from 'vite';
 import { browserConfig } from '../scripts/browserConfig';
 import { readSettings } from '../server/config';
 import { runCommand } from '../server/runCommand';
@@ -34,11 +34,12 @@ async function startApi() {
 
 runCommand(async () => {
   const api = await startApi();
-  const site = await createServer({
-    ...browserConfig('dev', 'development'),
-    plugins: [react()],
-    server: { proxy: apiProxy(api.url), warmup: { clientFiles: ['main.tsx'] } },
-  });
+  const site = await createServer(
+    mergeConfig(browserConfig('dev', 'development'), {
+      plugins: [react()],
+      server: { proxy: apiProxy(api.url), warmup: { clientFiles: ['main.tsx'] } },
+    }),
+  );
   const url = (await site.listen()).resolvedUrls?.local[0];
 
   console.log(`

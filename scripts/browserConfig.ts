@@ -1,5 +1,7 @@
 import { resolve } from 'node:path';
 import type { InlineConfig } from 'vite';
+import babel from 'vite-plugin-babel';
+import reactCompiler from '../reactCompiler.config';
 
 // `.web.*` comes first for the libraries' own browser builds. The app has no such twins.
 const extensions = [
@@ -14,6 +16,17 @@ const extensions = [
   '.json',
 ];
 
+const compileScreens = () =>
+  babel({
+    include: `${resolve('src')}/**`,
+    babelConfig: {
+      configFile: false,
+      sourceMaps: true,
+      parserOpts: { plugins: ['typescript', 'jsx'] },
+      plugins: [reactCompiler],
+    },
+  });
+
 /** Vite's settings for the entry point in a folder. Its one alias picks the browser's renderer. */
 export const browserConfig = (
   folder: string,
@@ -23,6 +36,7 @@ export const browserConfig = (
   root: resolve(folder),
   mode,
   logLevel: 'warn',
+  plugins: [compileScreens()],
   define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
@@ -36,6 +50,7 @@ export const buildSettings = (outDir: string): InlineConfig['build'] => ({
   chunkSizeWarningLimit: 3000,
   reportCompressedSize: false,
   rolldownOptions: {
+    checks: { bundlerTimings: false },
     // Libraries mark their files 'use client', which means nothing without server components.
     onLog: (level, log, print) => log.code === 'MODULE_LEVEL_DIRECTIVE' || print(level, log),
   },

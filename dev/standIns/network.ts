@@ -1,5 +1,5 @@
 import type { Device } from '../../src/device';
-import { createSignal } from '../../src/device/signal';
+import { createSignal } from '../../src/signal';
 import { standInSettings } from './settings';
 
 type Network = Pick<Device, 'http' | 'connected'>;

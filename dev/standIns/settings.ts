@@ -1,4 +1,4 @@
-import { createSignal } from '../../src/device/signal';
+import { createSignal } from '../../src/signal';
 
 export const STAND_IN_CHOICES = {
   layout: ['phone', 'desk'],

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { useIsOnline, useUserState } from '../hooks/contexts';
+import { useIsOnline } from '../hooks/contexts';
+import { useLaggingUserState } from '../hooks/useLaggingUserState';
 import { useGoTo } from '../navigation/routes';
 import { useText } from '../text';
 import { radii, space, tones, TOUCH } from '../theme';
@@ -10,8 +11,8 @@ export function ConnectionBanner({ onlyOffline = false }: { onlyOffline?: boolea
   const { t } = useText();
   const goTo = useGoTo();
   const isOnline = useIsOnline();
-  const waiting = useUserState(state => state.queue.entries.length);
-  const stuck = useUserState(
+  const waiting = useLaggingUserState(state => state.queue.entries.length);
+  const stuck = useLaggingUserState(
     ({ queue }) => queue.notSent.length + queue.entries.filter(entry => entry.refused).length,
   );
   if (isOnline && (onlyOffline || waiting + stuck === 0)) return null;

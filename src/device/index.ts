@@ -5,7 +5,7 @@ import type { Controls } from './controls';
 import type { FileStore } from './files';
 import type { Locator } from './location';
 import type { PushGateway } from './push';
-import type { Signal } from './signal';
+import type { Signal } from '../signal';
 import type { KeyValueStore, SecretStore } from './storage';
 import type { SystemActions } from './system';
 

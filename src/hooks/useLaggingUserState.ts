@@ -2,7 +2,7 @@ import { startTransition, useEffect, useState } from 'react';
 import type { UserState } from '../redux/userStore';
 import { useWorkspace } from './contexts';
 
-/** Like `useUserState`, but the redraw gives way to whatever the user is doing. `select` must be stable. */
+/** Like `useUserState`, but the redraw gives way to whatever the user is doing. */
 export function useLaggingUserState<Value>(select: (state: UserState) => Value): Value {
   const { store } = useWorkspace();
   const [value, setValue] = useState(() => select(store.getState()));

@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation, type NavigationState } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CaseSummary } from '../../domain/schemas/case';
@@ -21,14 +21,9 @@ function ListPane({ params }: { params?: { caseId?: string } }) {
   const { dispatch } = useNavigation();
   const goTo = useGoTo();
   const { status, view, q, assigneeId } = filterIn(params);
-  const changeFilter = useCallback(
-    (change: CaseFilter) => dispatch(CommonActions.setParams(change)),
-    [dispatch],
-  );
-  const open = useCallback(
-    (row: CaseSummary) => goTo.anotherCase({ caseId: row.id, status, view, q, assigneeId }),
-    [goTo, status, view, q, assigneeId],
-  );
+  const changeFilter = (change: CaseFilter) => dispatch(CommonActions.setParams(change));
+  const open = (row: CaseSummary) =>
+    goTo.anotherCase({ caseId: row.id, status, view, q, assigneeId });
   return (
     <CaseList
       filter={{ status, view, q, assigneeId }}

@@ -5,7 +5,7 @@ import { postPassword, postSignIn, postSignOut } from '../api/auth/requests';
 import { tokensOf } from '../api/auth/tokens';
 import { localFailure } from '../api/failure';
 import type { CoreDevice } from '../device';
-import { createSignal } from '../device/signal';
+import { createSignal } from '../signal';
 import type { AppStore } from '../redux/appStore';
 import type { Disk } from '../redux/disk';
 import { signedIn, signedOut, userChanged } from '../redux/session/slice';

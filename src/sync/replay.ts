@@ -12,6 +12,8 @@ export interface WorkingCase {
   pending: QueueEntry[];
 }
 
+export type WorkingCases = ReadonlyMap<string, WorkingCase>;
+
 /** Throws a `Refusal`, as the server would. */
 export const applyEntry = (record: Case, entry: QueueEntry, actor: Actor): Case =>
   applyChange(record, entry, { actor, now: entry.queuedAt, newId: () => entry.id }).case;
@@ -57,7 +59,7 @@ export function createWorkingCasesSelector(actor: Actor) {
 
   return createSelector(
     [(state: UserState) => state.cases, (state: UserState) => state.queue.entries],
-    (cases, entries): ReadonlyMap<string, WorkingCase> => {
+    (cases, entries): WorkingCases => {
       const groups = groupByCase(entries);
       return new Map(
         Object.values(cases).map(held => [held.id, workingCopy(held, groups.get(held.id))]),

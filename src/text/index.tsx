@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { i18n, TFunction } from 'i18next';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,8 @@ export function TextProvider({
 }) {
   const { t, i18n: current } = useTranslation(undefined, { i18n: translations });
   const language = languageFor(current.language);
-  const wording = useMemo(() => ({ t, language }), [t, language]);
+  // Looking a label up costs as much as drawing it, so one without values is looked up once.
+  const wording = useMemo(() => ({ t: weakMapMemoize(t), language }), [t, language]);
   return <WordingContext value={wording}>{children}</WordingContext>;
 }
 

@@ -54,34 +54,4 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-export type GradientStops = readonly (readonly [offset: number, color: string])[];
-
-export const gradients = {
-  page: [
-    [0, '#E2E9F2'],
-    [0.2, '#EFF3F6'],
-    [0.34, colors.page],
-    [0.7, '#F2F5F4'],
-    [1, colors.pageFoot],
-  ],
-  signIn: [
-    [0, '#DCE9F5'],
-    [0.5, '#EAF1F0'],
-    [1, '#E4EFDD'],
-  ],
-  deepBlue: [
-    [0, colors.brand],
-    [1, '#014A82'],
-  ],
-  brightBlue: [
-    [0, '#0092FF'],
-    [1, colors.brand],
-  ],
-} satisfies Record<string, GradientStops>;
-
-export const pageGlows = [
-  { color: '#D2E0F0', cx: '105%', cy: '30%' },
-  { color: '#E8F4E4', cx: '35%', cy: '108%' },
-];
-
 export const chartColors = { opened: colors.brand, closed: '#5BBF83' };

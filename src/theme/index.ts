@@ -1,4 +1,5 @@
 export * from './brand';
 export * from './colors';
+export * from './gradients';
 export * from './layout';
 export * from './type';

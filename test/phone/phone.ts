@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import axios from 'axios';
 import { toInstant } from '../../domain/dates';
 import { systemClock } from '../../src/device/clock';
-import { createSignal } from '../../src/device/signal';
+import { createSignal } from '../../src/signal';
 import { runtimeOf } from '../../src/runtime';
 import { never } from '../support/time';
 import { memoryFiles, memoryKeychain, memoryStorage, newHardware, recordingPush } from './standIns';

@@ -4,7 +4,7 @@ import type { Build, Device } from '../../src/device';
 import { systemClock } from '../../src/device/clock';
 import type { FileStore } from '../../src/device/files';
 import type { PushGateway } from '../../src/device/push';
-import { createSignal } from '../../src/device/signal';
+import { createSignal } from '../../src/signal';
 import type { SystemActions } from '../../src/device/system';
 import { DateControl } from './DateControl';
 import { chooseFiles } from './fileChooser';

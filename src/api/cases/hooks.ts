@@ -1,4 +1,5 @@
 import {
+  infiniteQueryOptions,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
@@ -12,17 +13,16 @@ import type { NewCase } from '../../../domain/schemas/caseInput';
 import type { ChangeOp, Payloads, SiteChange } from '../../../domain/schemas/change';
 import { caseReplySchema, type CaseListReply } from '../../../domain/schemas/replies';
 import { useUserState, useWorkspace } from '../../hooks/contexts';
+import type { HttpClient } from '../httpClient';
 import { KEPT_OFFLINE, STALE_ON } from '../queryCache';
 import { useOnlineWrite } from '../useOnlineWrite';
 import { changeCall, getCases, postCase } from './requests';
 
 const LISTS = [STALE_ON.change, 'cases'];
 
-export function useCasePages(query: Partial<CaseListQuery>, enabled: boolean) {
-  const { http } = useWorkspace();
-  return useInfiniteQuery({
+const pagesOf = (http: HttpClient, query: Partial<CaseListQuery>) =>
+  infiniteQueryOptions({
     ...(!query.q && KEPT_OFFLINE),
-    enabled,
     queryKey: [...LISTS, query],
     queryFn: ({ pageParam, signal }) =>
       getCases(
@@ -32,8 +32,18 @@ export function useCasePages(query: Partial<CaseListQuery>, enabled: boolean) {
       ),
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
-    placeholderData: keepPreviousData,
   });
+
+export function useCasePages(query: Partial<CaseListQuery>, enabled: boolean) {
+  const { http } = useWorkspace();
+  return useInfiniteQuery({ ...pagesOf(http, query), enabled, placeholderData: keepPreviousData });
+}
+
+/** Sends a list's request now, rather than once the screen that shows it has been drawn. */
+export function usePrefetchCases() {
+  const { http, queries } = useWorkspace();
+  return (query: Partial<CaseListQuery>) =>
+    void queries.prefetchInfiniteQuery(pagesOf(http, query));
 }
 
 export const useListedCase = (id: string): CaseSummary | undefined =>

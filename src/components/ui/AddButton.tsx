@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, shadows, space } from '../../theme';
-import { Gradient } from './Gradient';
+import { backgrounds, colors, radii, shadows, space } from '../../theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { useIsDesk } from './useIsDesk';
@@ -17,10 +16,7 @@ export function AddButton({ label, onPress }: { label: string; onPress: () => vo
   const bottom = space.lg + (useIsDesk() ? insets.bottom : 0);
   return (
     <Tappable aria-label={label} onPress={() => onPress()} style={[styles.button, { bottom }]}>
-      <View style={styles.face}>
-        <Gradient name="brightBlue" />
-        <Icon name="plus" size={30} color={colors.white} />
-      </View>
+      <Icon name="plus" size={30} color={colors.white} />
     </Tappable>
   );
 }
@@ -29,15 +25,13 @@ const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     right: space.lg,
-    borderRadius: radii.card,
-    boxShadow: shadows.brand,
-  },
-  face: {
     width: SIZE,
     height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,
-    overflow: 'hidden',
+    backgroundColor: colors.brand,
+    ...backgrounds.brightBlue,
+    boxShadow: shadows.brand,
   },
 });

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, typeStyles, type ColorName, type TypeStyle } from '../../theme';
 import { stylesBy } from './stylesBy';
@@ -9,20 +8,14 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export const AppText = memo(function AppText({
-  variant = 'body',
-  color = 'ink',
-  centered,
-  style,
-  ...rest
-}: Props) {
+export function AppText({ variant = 'body', color = 'ink', centered, style, ...rest }: Props) {
   return (
     <Text
       {...rest}
       style={[styles.text, styles[variant], inks[color], centered && styles.centered, style]}
     />
   );
-});
+}
 
 const inks = stylesBy(colors, color => ({ color }));
 

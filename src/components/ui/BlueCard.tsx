@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '../../theme';
-import { Gradient } from './Gradient';
+import { backgrounds, colors, radii, space } from '../../theme';
 
 export const BlueCard = ({ children }: { children: ReactNode }) => (
-  <View style={styles.card}>
-    <Gradient name="deepBlue" />
-    {children}
-  </View>
+  <View style={styles.card}>{children}</View>
 );
 
 const styles = StyleSheet.create({
@@ -16,6 +12,6 @@ const styles = StyleSheet.create({
     padding: space.lg,
     borderRadius: radii.card,
     backgroundColor: colors.brand,
-    overflow: 'hidden',
+    ...backgrounds.deepBlue,
   },
 });

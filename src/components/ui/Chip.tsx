@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Tappable } from './Tappable';
 
-interface Props {
+export interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
@@ -15,7 +15,7 @@ interface Props {
   accessibleName?: string;
 }
 
-export function Chip({ label, onPress, icon, selected, accessibleName }: Props) {
+export function Chip({ label, onPress, icon, selected, accessibleName }: ChipProps) {
   const isToggle = selected !== undefined;
   return (
     <Tappable

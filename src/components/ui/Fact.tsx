@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme';
 import { AppText } from './AppText';
@@ -11,7 +10,7 @@ interface Props {
   wide?: boolean;
 }
 
-export const Fact = memo(function Fact({ label, value, color, wide }: Props) {
+export function Fact({ label, value, color, wide }: Props) {
   return (
     <View style={[styles.fact, wide && styles.wide]}>
       <AppText variant="meta" color="secondary">
@@ -20,7 +19,7 @@ export const Fact = memo(function Fact({ label, value, color, wide }: Props) {
       <AppText color={color}>{value}</AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   fact: { flexShrink: 1, minWidth: '20%' },

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -28,17 +28,13 @@ const Tile = ({ tone, size, children }: Required<Look> & { children: ReactNode }
   </View>
 );
 
-export const IconTile = memo(function IconTile({
-  icon,
-  tone = 'blue',
-  size = 40,
-}: Look & { icon: IconName }) {
+export function IconTile({ icon, tone = 'blue', size = 40 }: Look & { icon: IconName }) {
   return (
     <Tile tone={tone} size={size}>
       <Icon name={icon} size={Math.max(20, size * 0.44)} color={tones[tone].text} />
     </Tile>
   );
-});
+}
 
 export const InitialsTile = ({ name, tone = 'blue', size = 48 }: Look & { name: string }) => (
   <Tile tone={tone} size={size}>

@@ -8,8 +8,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, glass, radii, READABLE_WIDTH, shadows, space } from '../../theme';
-import { Gradient } from './Gradient';
+import { backgrounds, colors, glass, radii, READABLE_WIDTH, shadows, space } from '../../theme';
 
 interface Props {
   backdrop?: 'page' | 'signIn' | 'dark';
@@ -23,9 +22,9 @@ export function Page({ backdrop = 'page', children }: Props) {
     <KeyboardAvoidingView
       behavior="padding"
       enabled={backdrop !== 'dark'}
-      style={[styles.page, backdrop === 'dark' && styles.dark]}
+      style={[styles.fill, styles[backdrop]]}
     >
-      {backdrop === 'dark' ? <StatusBar barStyle="light-content" /> : <Gradient name={backdrop} />}
+      {backdrop === 'dark' ? <StatusBar barStyle="light-content" /> : null}
       <View style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {children}
       </View>
@@ -71,7 +70,8 @@ export const pageStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.page },
+  page: { backgroundColor: colors.page, ...backgrounds.page },
+  signIn: { backgroundColor: colors.page, ...backgrounds.signIn },
   dark: { backgroundColor: colors.darkroom },
   fill: { flex: 1 },
   scrolled: { gap: space.md },

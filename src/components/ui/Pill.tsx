@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, space, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -12,7 +11,7 @@ interface Props {
   icon?: IconName;
 }
 
-export const Pill = memo(function Pill({ label, tone, icon }: Props) {
+export function Pill({ label, tone, icon }: Props) {
   return (
     <View style={[styles.pill, fills[tone]]}>
       {icon ? <Icon name={icon} size={13} color={tones[tone].text} /> : null}
@@ -21,7 +20,7 @@ export const Pill = memo(function Pill({ label, tone, icon }: Props) {
       </AppText>
     </View>
   );
-});
+}
 
 const fills = stylesBy(tones, tone => ({ backgroundColor: tone.fill }));
 const inks = stylesBy(tones, tone => ({ color: tone.text }));

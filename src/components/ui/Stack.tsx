@@ -19,11 +19,18 @@ interface RowProps extends Props {
   top?: boolean;
 }
 
-export const Row = ({ gap = 'sm', wrap, spread, top, style, ...rest }: RowProps) => (
-  <Column
+export const Row = ({ gap = 'sm', grow, wrap, spread, top, style, ...rest }: RowProps) => (
+  <View
     {...rest}
-    gap={gap}
-    style={[styles.row, wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
+    style={[
+      gaps[gap],
+      grow && styles.grow,
+      styles.row,
+      wrap && styles.wrap,
+      spread && styles.spread,
+      top && styles.top,
+      style,
+    ]}
   />
 );
 

@@ -1,6 +1,14 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createSignal } from '../../signal';
 import { colors, radii, shadows, space, TOUCH } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -19,7 +27,11 @@ const ToastContext = createContext<(message: ToastMessage) => void>(() => undefi
 export const useToast = () => use(ToastContext);
 
 export function ToastHost({ children }: { children: ReactNode }) {
-  const [message, setMessage] = useState<ToastMessage>();
+  // Plain state would wait for a redraw that is under way, such as that of the case just saved.
+  const [{ get, set: setMessage, subscribe }] = useState(() =>
+    createSignal<ToastMessage | undefined>(undefined),
+  );
+  const message = useSyncExternalStore(subscribe, get);
   const top = useSafeAreaInsets().top + space.sm;
   useAnnouncement(message?.text);
 
@@ -30,7 +42,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
       message.action || message.isError ? 6000 : 3000,
     );
     return () => clearTimeout(timer);
-  }, [message]);
+  }, [message, setMessage]);
 
   function act() {
     setMessage(undefined);

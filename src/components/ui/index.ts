@@ -14,7 +14,6 @@ export * from './Fact';
 export * from './Field';
 export * from './FoldedList';
 export * from './GlassCard';
-export * from './Gradient';
 export * from './Hairline';
 export * from './Icon';
 export * from './IconButton';

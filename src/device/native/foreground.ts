@@ -1,5 +1,5 @@
 import { AppState, type AppStateStatus } from 'react-native';
-import { createSignal } from '../signal';
+import { createSignal } from '../../signal';
 
 // iOS is "inactive" under a permission prompt or the control centre, with the app still on screen.
 const isOnScreen = (state: AppStateStatus) => state === 'active' || state === 'inactive';

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { createSignal } from '../signal';
+import { createSignal } from '../../signal';
 import { foreground } from './foreground';
 
 /** An unknown state counts as connected: trying costs less than holding work back. */

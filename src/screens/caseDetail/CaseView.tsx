@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { isOffered } from '../../../domain/access';
@@ -7,7 +7,6 @@ import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { Sheet } from '../../components/Sheet';
 import { Column, Page, PageHeader, PageScroll } from '../../components/ui';
 import { useUser } from '../../hooks/contexts';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import { useToday } from '../../hooks/useToday';
 import { useGoTo } from '../../navigation/routes';
 import type { WorkingCase } from '../../sync/replay';
@@ -46,20 +45,17 @@ export function CaseView({ record, pending, onBack, onReviewed }: Props) {
   const heightAbovePhotos = useRef(0);
   const canEdit = isOffered(record, 'saveItem', user);
   const canManage = isOffered(record, 'edit', user);
-  const part = useMemo(
-    () => ({ record, pending, today, canEdit }),
-    [record, pending, today, canEdit],
-  );
+  const part = { record, pending, today, canEdit };
   // Opening paints the head first, and a save paints its item first. The rest follows.
   const later = useDeferredValue<PartProps | null>(part, null);
 
-  const checkIn = useCallback(() => setIsCheckingIn(true), []);
+  const checkIn = () => setIsCheckingIn(true);
 
-  const fix = useStableCallback((requirement: SubmitRequirement) => {
+  function fix(requirement: SubmitRequirement) {
     if (requirement === 'check_in') checkIn();
     else if (requirement === 'photo') capture.offer();
     else goTo.screen('Item', { caseId: record.id, kind: requirement });
-  });
+  }
 
   function finishCheckIn() {
     setIsCheckingIn(false);

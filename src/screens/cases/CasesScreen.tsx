@@ -1,5 +1,4 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CaseSummary } from '../../../domain/schemas/case';
 import { BlankState, Page, useIsDesk } from '../../components/ui';
@@ -10,7 +9,7 @@ import { CaseList } from './CaseList';
 export function CasesScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Cases'>) {
   const { t } = useText();
   const goTo = useGoTo();
-  const open = useCallback((row: CaseSummary) => goTo.screen('Case', { caseId: row.id }), [goTo]);
+  const open = (row: CaseSummary) => goTo.screen('Case', { caseId: row.id });
 
   // At a desk the list has a pane of its own, and this screen is the space beside it.
   return useIsDesk() ? (

@@ -1,18 +1,15 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { CaseSummary } from '../../../domain/schemas/case';
 import { MAX_PAGE_SIZE } from '../../../domain/schemas/caseFilter';
 
 /** The cases ticked for assigning together. `ticked` is undefined until selecting starts. */
 export function useSelection() {
   const [ticked, setTicked] = useState<ReadonlyMap<string, CaseSummary>>();
-  const toggle = useCallback(
-    (row: CaseSummary) =>
-      setTicked(current => {
-        const next = new Map(current);
-        return next.delete(row.id) ? next : next.set(row.id, row);
-      }),
-    [],
-  );
+  const toggle = (row: CaseSummary) =>
+    setTicked(current => {
+      const next = new Map(current);
+      return next.delete(row.id) ? next : next.set(row.id, row);
+    });
   return {
     ticked,
     toggle,

@@ -4,7 +4,7 @@ import { WithCase } from '../../components/WithCase';
 import { useWorkspace } from '../../hooks/contexts';
 import type { ScreenProps } from '../../navigation/routes';
 import { Annotator } from './components/Annotator';
-import { usePicker } from './useCapture';
+import { usePicker } from './usePicker';
 
 export function NewPhotoScreen({ route, navigation }: ScreenProps<'NewPhoto'>) {
   const { caseId, source, takenAt, ...picture } = route.params;

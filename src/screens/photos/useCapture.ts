@@ -1,31 +1,14 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { v4 as newId } from 'uuid';
 import { toInstant } from '../../../domain/dates';
-import { Refusal } from '../../../domain/errors';
 import type { Case } from '../../../domain/schemas/case';
-import { MAX_PHOTOS, type PhotoSource } from '../../../domain/schemas/photo';
+import type { PhotoSource } from '../../../domain/schemas/photo';
 import { useToast } from '../../components/ui';
-import type { Picture } from '../../device/camera';
-import { useDevice, useWorkspace } from '../../hooks/contexts';
+import { useWorkspace } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { useGoTo } from '../../navigation/routes';
 import { useText } from '../../text';
-
-/** Opens the camera or the library, once there is room. Queued photos count towards the limit. */
-export function usePicker(caseId: string) {
-  const { t } = useText();
-  const { camera } = useDevice();
-  const { selectCases, store } = useWorkspace();
-  const toast = useToast();
-
-  return async (source: PhotoSource) => {
-    const held = selectCases(store.getState()).get(caseId)?.record.photos.length ?? 0;
-    if (held >= MAX_PHOTOS) throw new Refusal('photo_limit');
-    const result = await camera.pick(source, MAX_PHOTOS - held);
-    if (result.status === 'failed') toast({ text: t(`photos.failed.${source}`), isError: true });
-    return { pictures: [] as Picture[], unreadable: 0, ...result };
-  };
-}
+import { usePicker } from './usePicker';
 
 /** Adding photos from Case detail. One goes on to Annotate; several are saved, to be marked later. */
 export function useCapture(record: Case) {
@@ -63,10 +46,7 @@ export function useCapture(record: Case) {
       toast({ text: t('photos.unreadable', { count: unreadable }), isError: true });
   });
 
-  return useMemo(
-    () => ({ from, isBusy, sheet, offer: () => setSheet({}), dismiss: () => setSheet(undefined) }),
-    [from, isBusy, sheet],
-  );
+  return { from, isBusy, sheet, offer: () => setSheet({}), dismiss: () => setSheet(undefined) };
 }
 
 export type Capture = ReturnType<typeof useCapture>;

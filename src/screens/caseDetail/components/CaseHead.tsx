@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import type { Case, CaseSummary } from '../../../../domain/schemas/case';
 import { firstPhoneNumber } from '../../../../domain/typedInput';
 import { formatDate, formatDayAndTime } from '../../../../locales/dateText';
@@ -37,7 +36,7 @@ function Contact({ label, name, phone }: { label: string; name: string; phone: s
   ) : null;
 }
 
-export const CaseHead = memo(function CaseHead({
+export function CaseHead({
   record,
   today,
 }: {
@@ -99,4 +98,4 @@ export const CaseHead = memo(function CaseHead({
       </GlassCard>
     </>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { formatDayAndTime } from '../../../../locales/dateText';
 import { QueueTag } from '../../../components/QueueTag';
 import { AppText, Column, IconTile, Row } from '../../../components/ui';
@@ -8,7 +7,7 @@ import { entryAbout } from '../pending';
 import { CasePart, type PartProps } from './CasePart';
 import { NoAccessChip } from './NoAccessChip';
 
-export const CheckInsPart = memo(function CheckInsPart({
+export function CheckInsPart({
   record,
   pending,
   today,
@@ -46,4 +45,4 @@ export const CheckInsPart = memo(function CheckInsPart({
       {canEdit ? <NoAccessChip record={record} /> : null}
     </CasePart>
   );
-});
+}

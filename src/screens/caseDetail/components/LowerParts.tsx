@@ -1,4 +1,4 @@
-import { memo, startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { FindingsPart } from '../../report/components/FindingsPart';
 import { SignOffPart } from '../../report/components/SignOffPart';
 import type { PartProps } from './CasePart';
@@ -6,7 +6,7 @@ import { HistoryPart } from './HistoryPart';
 import { NotesPart } from './NotesPart';
 
 /** Drawn last, because they start off screen. */
-export const LowerParts = memo(function LowerParts(part: PartProps) {
+export function LowerParts(part: PartProps) {
   const [isDue, setIsDue] = useState(false);
   useEffect(() => startTransition(() => setIsDue(true)), []);
   return isDue ? (
@@ -17,4 +17,4 @@ export const LowerParts = memo(function LowerParts(part: PartProps) {
       <HistoryPart {...part} />
     </>
   ) : null;
-});
+}

@@ -5,25 +5,32 @@ import { isPending } from '../../../../domain/due';
 import type { CaseSummary } from '../../../../domain/schemas/case';
 import { formatDay, formatDayAndTime } from '../../../../locales/dateText';
 import { AppText, Fact, Hairline, Icon, Pill, Row, TappableCard } from '../../../components/ui';
-import { useIsAdmin, useUserState, useWorkspace } from '../../../hooks/contexts';
+import { useIsAdmin } from '../../../hooks/contexts';
 import { useText } from '../../../text';
-import { colors } from '../../../theme';
+import { colors, space } from '../../../theme';
 import { CaseBadges } from './CaseBadges';
 
 interface Props {
   row: CaseSummary;
   today: string;
+  /** How many of its changes are still to be sent. */
+  waiting: number;
   isOpen: boolean;
   /** Undefined unless cases are being selected. */
   isTicked?: boolean;
   onPress: (row: CaseSummary) => void;
 }
 
-export const CaseCard = memo(function CaseCard({ row, today, isOpen, isTicked, onPress }: Props) {
+export const CaseCard = memo(function CaseCard({
+  row,
+  today,
+  waiting,
+  isOpen,
+  isTicked,
+  onPress,
+}: Props) {
   const { t } = useText();
-  const { selectCases } = useWorkspace();
   const isAdmin = useIsAdmin();
-  const waiting = useUserState(state => selectCases(state).get(row.id)?.pending.length ?? 0);
   const { nextVisitAt } = row;
   const hasVisitAhead =
     nextVisitAt !== null && isPending(row) && hongKongDate(nextVisitAt) >= today;
@@ -33,7 +40,7 @@ export const CaseCard = memo(function CaseCard({ row, today, isOpen, isTicked, o
       role={isTicked === undefined ? 'button' : 'checkbox'}
       aria-checked={isTicked}
       onPress={() => onPress(row)}
-      style={(isTicked ?? isOpen) && styles.chosen}
+      style={[styles.card, (isTicked ?? isOpen) && styles.chosen]}
     >
       <Row wrap spread>
         <Row>
@@ -73,5 +80,6 @@ export const CaseCard = memo(function CaseCard({ row, today, isOpen, isTicked, o
 });
 
 const styles = StyleSheet.create({
+  card: { marginBottom: space.md },
   chosen: { borderColor: colors.brand, backgroundColor: colors.unread },
 });

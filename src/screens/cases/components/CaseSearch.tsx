@@ -1,4 +1,4 @@
-import { memo, startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { MAX_SEARCH_LENGTH } from '../../../../domain/schemas/caseFilter';
 import { SearchBox } from '../../../components/ui';
 import { useText } from '../../../text';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** Holds the typed text itself, so that a key shows at once and the list follows. */
-export const CaseSearch = memo(function CaseSearch({ q, onChange }: Props) {
+export function CaseSearch({ q, onChange }: Props) {
   const { t } = useText();
   const [text, setText] = useState(q ?? '');
   // Travels with `q`, which therefore differs from it only when something else has set the search.
@@ -31,4 +31,4 @@ export const CaseSearch = memo(function CaseSearch({ q, onChange }: Props) {
     });
   }
   return <SearchBox label={t('cases.search')} value={text} onChange={type} />;
-});
+}

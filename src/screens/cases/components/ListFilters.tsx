@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import type { CaseFilter } from '../../../../domain/schemas/caseFilter';
 import { Chip, ChipRow } from '../../../components/ui';
 import { useIsAdmin } from '../../../hooks/contexts';
@@ -18,7 +17,7 @@ interface Props extends Omit<CaseFilter, 'q'> {
   onChange: (change: CaseFilter) => void;
 }
 
-export const ListFilters = memo(function ListFilters({ onChange, ...filter }: Props) {
+export function ListFilters({ onChange, ...filter }: Props) {
   const { t } = useText();
   const isAdmin = useIsAdmin();
   return (
@@ -45,4 +44,4 @@ export const ListFilters = memo(function ListFilters({ onChange, ...filter }: Pr
       ) : null}
     </ChipRow>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { useCallback, useMemo } from 'react';
 import { useGoTo } from '../../../navigation/routes';
 import { useText } from '../../../text';
 import { CasePart, type PartProps } from '../../caseDetail/components/CasePart';
@@ -12,11 +11,8 @@ export function ItemsPart({ record, pending, today, canEdit }: PartProps) {
   const { t } = useText();
   const goTo = useGoTo();
   const { id: caseId, items, photos } = record;
-  const trends = useMemo(() => trendsById(items), [items]);
-  const edit = useCallback(
-    (itemId?: string) => goTo.screen('Item', { caseId, itemId }),
-    [goTo, caseId],
-  );
+  const trends = trendsById(items);
+  const edit = (itemId?: string) => goTo.screen('Item', { caseId, itemId });
 
   return (
     <CasePart

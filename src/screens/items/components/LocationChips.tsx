@@ -1,5 +1,5 @@
-import { memo, useState } from 'react';
-import { Chip, ChipRow } from '../../../components/ui';
+import { useState } from 'react';
+import { Chip, ChipRow, type ChipProps } from '../../../components/ui';
 import { useText } from '../../../text';
 
 const ROOMS = [
@@ -14,11 +14,7 @@ const ROOMS = [
 const SURFACES = ['ceiling', 'wall', 'floor', 'window', 'pipe', 'externalWall'] as const;
 
 /** Names a seepage location in two taps: the room, then the surface. */
-export const LocationChips = memo(function LocationChips({
-  onChoose,
-}: {
-  onChoose: (location: string) => void;
-}) {
+export function LocationChips({ onChoose }: { onChoose: (location: string) => void }) {
   const { t } = useText();
   const [room, setRoom] = useState<string>();
 
@@ -27,19 +23,26 @@ export const LocationChips = memo(function LocationChips({
     onChoose(t('items.place', { room, surface: surface.toLowerCase() }));
   }
 
-  return room ? (
+  const chip = (label: string, choose: (label: string) => void) => ({
+    label,
+    onPress: () => choose(label),
+  });
+  const chips: ChipProps[] = room
+    ? [
+        { label: room, selected: true, icon: 'x', onPress: () => setRoom(undefined) },
+        ...SURFACES.map(name => chip(t(`items.surfaces.${name}`), chooseSurface)),
+      ]
+    : [
+        ...ROOMS.map(name => chip(t(`items.rooms.${name}`), setRoom)),
+        chip(t('items.noSeepage'), onChoose),
+      ];
+
+  return (
     <ChipRow>
-      <Chip selected icon="x" label={room} onPress={() => setRoom(undefined)} />
-      {SURFACES.map(name => t(`items.surfaces.${name}`)).map(surface => (
-        <Chip key={surface} label={surface} onPress={() => chooseSurface(surface)} />
+      {chips.map((each, place) => (
+        // By place, so that a step relabels the chips rather than building new ones.
+        <Chip key={place} {...each} />
       ))}
-    </ChipRow>
-  ) : (
-    <ChipRow>
-      {ROOMS.map(name => t(`items.rooms.${name}`)).map(each => (
-        <Chip key={each} label={each} onPress={() => setRoom(each)} />
-      ))}
-      <Chip label={t('items.noSeepage')} onPress={() => onChoose(t('items.noSeepage'))} />
     </ChipRow>
   );
-});
+}

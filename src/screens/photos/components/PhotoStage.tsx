@@ -4,7 +4,7 @@ import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import type { Point, Size } from '../../../../domain/marks';
 import type { Mark } from '../../../../domain/schemas/photo';
 import { IconButton, Row } from '../../../components/ui';
-import { createSignal, type Signal } from '../../../device/signal';
+import { createSignal, type Signal } from '../../../signal';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useText } from '../../../text';
 import { space } from '../../../theme';

@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { hongKongDate } from '../../../../domain/dates';
 import { MAX_PHOTOS, type Photo } from '../../../../domain/schemas/photo';
@@ -40,7 +40,7 @@ const Cell = memo(function Cell({ photo, label, entry, onOpen }: CellProps) {
   );
 });
 
-export const PhotosPart = memo(function PhotosPart({
+export function PhotosPart({
   record,
   pending,
   today,
@@ -50,10 +50,7 @@ export const PhotosPart = memo(function PhotosPart({
   const { t } = useText();
   const goTo = useGoTo();
   const { id: caseId, photos } = record;
-  const open = useCallback(
-    (photo?: Photo) => photo && goTo.screen('Photo', { caseId, photoId: photo.id }),
-    [goTo, caseId],
-  );
+  const open = (photo?: Photo) => photo && goTo.screen('Photo', { caseId, photoId: photo.id });
   useKeys({ ArrowRight: () => open(photos[0]), ArrowLeft: () => open(photos.at(-1)) });
   const hasOneToday = photos.some(photo => hongKongDate(photo.takenAt) === today);
 
@@ -82,4 +79,4 @@ export const PhotosPart = memo(function PhotosPart({
       </VisitGroups>
     </CasePart>
   );
-});
+}
