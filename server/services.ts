@@ -1,3 +1,4 @@
+import type { FindSession } from './auth/sessions';
 import type { Database } from './db/connection';
 import type { PhotoStore } from './photos/photoStore';
 import type { ChangeFeed } from './sync/changeFeed';
@@ -7,6 +8,7 @@ export interface Services {
   db: Database;
   photoStore: PhotoStore;
   feed: ChangeFeed;
+  findSession: FindSession;
   /** Milliseconds since 1970. */
   now: () => number;
 }

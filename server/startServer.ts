@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { sessionFinder } from './auth/sessions';
 import { startChores } from './chores';
 import type { Settings } from './config';
 import { connect, SERVING_PATIENCE } from './db/connection';
@@ -42,7 +43,7 @@ export async function startServer(
 
   const db = await connect(settings.DATABASE_URL, SERVING_PATIENCE);
   const feed = await openChangeFeed(settings.DATABASE_URL);
-  const services = { db, photoStore, feed, now };
+  const services = { db, photoStore, feed, now, findSession: sessionFinder(db, now) };
   const disconnect = () => Promise.all([feed.close(), db.destroy()]);
 
   try {

@@ -1,4 +1,5 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { DAY, HOUR, toInstant } from '../../domain/dates';
 import { Refusal } from '../../domain/errors';
 import { userSchema, type User } from '../../domain/schemas/user';
@@ -24,14 +25,16 @@ const selectSession = (expiring: 'sessions' | 'access_tokens') => `
     sessions.id as "sessionId", "endedAt" is not null as "hasEnded"
   from sessions join users on users.id = "userId"`;
 
-const findByAccessHash = queryJson<SessionRow>(`${selectSession('access_tokens')}
-  join access_tokens on "sessionId" = sessions.id where hash = $1`);
+const findByAccessHashes = queryJson<{ rows: (SessionRow | null)[] }>(`select array(
+  select (select row_to_json(session) from (${selectSession('access_tokens')}
+    join access_tokens on "sessionId" = sessions.id where hash = wanted) session)
+  from unnest($1::bytea[]) with ordinality asked (wanted, place) order by place) as rows`);
 
 const findByRefreshHash = queryJson<SessionRow>(
   `${selectSession('sessions')} where "refreshHash" = $1`,
 );
 
-function toLiveSession(row: SessionRow | undefined, now: number): Session {
+function toLiveSession(row: SessionRow | null | undefined, now: number): Session {
   if (!row) throw new Refusal('session_expired');
   const { sessionId, hasEnded, expiresAt, ...user } = row;
   // Checked first, so that the phone can tell its user why they were signed out.
@@ -40,12 +43,15 @@ function toLiveSession(row: SessionRow | undefined, now: number): Session {
   return { id: sessionId, user };
 }
 
-export async function sessionForAccessToken(
-  db: Database,
-  token: string,
-  now: number,
-): Promise<Session> {
-  return toLiveSession(await findByAccessHash(db, hashOf(token)), now);
+export type FindSession = (accessToken: string) => Promise<Session>;
+
+/** Requests that arrive together share one statement. Nothing is remembered, so each is current. */
+export function sessionFinder(db: Database, now: () => number): FindSession {
+  const loader = new DataLoader<Buffer, SessionRow | null>(
+    async hashes => (await findByAccessHashes(db, hashes))?.rows ?? [],
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+  return async token => toLiveSession(await loader.load(hashOf(token)), now());
 }
 
 async function issueAccessToken(db: Database, sessionId: string, now: number) {

@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { Refusal } from '../../domain/errors';
 import { id } from '../../domain/schemas/fields';
-import { sessionForAccessToken, type Session } from '../auth/sessions';
+import type { Session } from '../auth/sessions';
 import type { Writer } from '../db/receipts';
 import type { Services } from '../services';
 import { parseInput } from './validation';
@@ -21,10 +21,10 @@ export const PUBLIC = { access: 'public' } as const;
 export const BEFORE_PASSWORD_CHANGE = { access: 'temporaryPassword' } as const;
 export const ADMIN_ONLY = { access: 'admin' } as const;
 
-export function readSession({ db, now }: Services, request: FastifyRequest): Promise<Session> {
+export function readSession({ findSession }: Services, request: FastifyRequest): Promise<Session> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw new Refusal('session_expired');
-  return sessionForAccessToken(db, token, now());
+  return findSession(token);
 }
 
 /** Runs before the body is read, so a stranger's upload costs nothing. */

@@ -70,6 +70,24 @@ describe('sessions', () => {
     expect((await refresh(firm.tech)).status).toBe(401);
   });
 
+  test('tokens that are looked up together each get their own verdict', async () => {
+    const { admin, tech, other, server } = firm;
+    await ok(edit(other, { active: false }));
+    const verdicts = [tech, { accessToken: 'unknown' }, admin, other, tech].map(({ accessToken }) =>
+      server.services.findSession(accessToken).then(
+        session => session.user.id,
+        refusal => refusal.code,
+      ),
+    );
+    expect(await Promise.all(verdicts)).toEqual([
+      tech.id,
+      'session_expired',
+      admin.id,
+      'account_disabled',
+      tech.id,
+    ]);
+  });
+
   test('signing out ends that session alone and forgets the push token', async () => {
     const second = await withNewSession(firm.server, firm.tech);
     const pushToken = async () => {
