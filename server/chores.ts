@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
-import { HOUR, SECOND } from '../domain/dates';
+import { HOUR, MINUTE, SECOND } from '../domain/dates';
 import { removeOldSessions } from './auth/sessions';
 import { forgetOldFailures } from './auth/throttle';
+import { mergeOpenCounts } from './cases/openCounts';
 import type { Settings } from './config';
 import { sendDueReminders } from './notifications/sweep';
 import { removeDeletedFiles } from './photos/deletedFiles';
@@ -38,6 +39,7 @@ export function startChores(
 
   const chores = [
     every(30 * SECOND, 'reminder sweep', () => sendDueReminders(services)),
+    every(MINUTE, 'count merging', () => mergeOpenCounts(services.db)),
     every(HOUR, 'clean-up', () => cleanUp(services, settings, signal)),
   ];
   return async () => {

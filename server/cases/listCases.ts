@@ -26,7 +26,7 @@ function statementFor(actor: Actor, query: CaseListQuery, request: ListRequest) 
   if (!wantsCounts(query)) return selectPage(request);
   // No view holds a closed case.
   const whoseClosed = query.view ? sql`false` : allOf([...assigneeConditions(actor, query)]);
-  return selectPageAndCounts(request, whoseClosed);
+  return selectPageAndCounts(request, { isWholeFirm: !assigneeId && !query.view, whoseClosed });
 }
 
 function countsOf({ open = [], closed }: Listing) {

@@ -43,11 +43,14 @@ const summariesOf = (cases: Fragment, { order, pageSize }: ListRequest) =>
     select ${SUMMARY} from (${cases}) cases ${WITH_ASSIGNEE} order by ${order}
   ) as summaries offset 0) page`;
 
+/** Each row of `open` stands for `count` cases. */
 const talliesOf = (open: Fragment, { today }: ListRequest) =>
   sql`(select coalesce(json_agg(tally), '[]') from (
-    select status, count(*), count(*) filter (where urgent) as urgent,
-      count(*) filter (where "dueDate" < ${today}) as "pastDue"
+    select status, sum(count) as count, coalesce(sum(count) filter (where urgent), 0) as urgent,
+      coalesce(sum(count) filter (where "dueDate" < ${today}), 0) as "pastDue"
     from ${open} group by status) tally) as open`;
+
+const oneByOne = (cases: Fragment) => sql`(select *, 1 as count from ${cases}) counted`;
 
 // The planner cannot see the page's size, and needs a limit to choose the index that is in order.
 const walkInOrder = ({ matches, onPage, order, pageSize }: ListRequest) =>
@@ -58,9 +61,15 @@ const walkInOrder = ({ matches, onPage, order, pageSize }: ListRequest) =>
 export const selectPage = (request: ListRequest) =>
   sql<Listing>`select ${PAGE} from ${summariesOf(walkInOrder(request), request)}`;
 
-export const selectPageAndCounts = (request: ListRequest, whoseClosed: Condition) =>
+/** Which of the counts that are kept up can stand in for counting. */
+interface Scope {
+  isWholeFirm: boolean;
+  whoseClosed: Condition;
+}
+
+export const selectPageAndCounts = (request: ListRequest, { isWholeFirm, whoseClosed }: Scope) =>
   sql<Listing>`select ${PAGE},
-      ${talliesOf(sql`cases where ${IS_OPEN} and ${request.matches}`, request)},
+      ${talliesOf(isWholeFirm ? sql`open_counts` : oneByOne(sql`cases where ${IS_OPEN} and ${request.matches}`), request)},
       (select coalesce(sum(count), 0) from closed_counts where ${whoseClosed}) as closed
     from ${summariesOf(walkInOrder(request), request)}`;
 
@@ -89,6 +98,6 @@ export function selectSearch(request: ListRequest, piecesQuery: string) {
     with open as (${matching} and ${IS_OPEN}),
       closed as (${matching} and ${IS_CLOSED} limit ${COUNT_LIMIT} + 1),
       closed_found as (select count(*) from closed)
-    select ${PAGE}, ${talliesOf(sql`open`, request)}, ${CLOSED_FOUND} as closed
+    select ${PAGE}, ${talliesOf(oneByOne(sql`open`), request)}, ${CLOSED_FOUND} as closed
     from ${summariesOf(page, request)}`;
 }

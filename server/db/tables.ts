@@ -43,6 +43,7 @@ export interface Tables {
   receipts: { userId: string; key: string; operation: string; createdAt: Generated<string> };
   case_counters: { year: number; last: number };
   closed_counts: { assigneeId: string | null; count: number };
+  open_counts: Pick<Case, 'status' | 'urgent' | 'dueDate'> & { count: number };
   cases: CaseRow;
   check_ins: CheckIn;
   items: ReportItem;

@@ -1,13 +1,14 @@
 import { expect, test } from 'vitest';
-import { inListOrder, IS_IN_VIEW } from '../../domain/caseList';
+import { inListOrder, IS_IN_VIEW, tallyStatuses } from '../../domain/caseList';
 import { hongKongMoment, toInstant } from '../../domain/dates';
 import { CASE_STATUSES } from '../../domain/schemas/case';
 import { CASE_VIEWS, SEARCH_COUNT_LIMIT } from '../../domain/schemas/caseFilter';
 import { caseListReplySchema, caseReplySchema } from '../../domain/schemas/replies';
 import { caseDownloadReplySchema } from '../../domain/schemas/sync';
+import { mergeOpenCounts } from '../../server/cases/openCounts';
 import { ok } from '../support/client';
 import { caseIn, openCase } from '../support/firm';
-import { stamp } from '../support/inputs';
+import { dayFromToday, stamp } from '../support/inputs';
 import { importList } from '../support/spreadsheets';
 import { useFirm } from '../support/useFirm';
 
@@ -56,6 +57,47 @@ test('pages, order, counts and views agree with the rules that the phone uses', 
     });
     expect(Object.keys(await list({ q, counts: false }))).toEqual(['cases', 'nextCursor']);
   }
+});
+
+test('the firm’s kept counts equal a count of its cases, through every kind of change', async () => {
+  const { admin, tech, server } = firm;
+  const { db } = server.services;
+  async function expectTrueCounts() {
+    const rows = await everyPage({ assigneeId: '', limit: 200 });
+    expect(await list({ limit: 1 })).toMatchObject({
+      counts: tallyStatuses(rows),
+      flagged: {
+        overdue: rows.filter(row => IS_IN_VIEW.overdue(row, dayFromToday(0))).length,
+        urgent: rows.filter(row => row.urgent && row.status !== 'closed').length,
+      },
+    });
+  }
+
+  const records = await Promise.all(
+    CASE_STATUSES.map(status => caseIn(status, admin, tech, { urgent: true })),
+  );
+  await importList(admin, ['Address,Due,Urgent', 'One Road,2020-03-01,Y', 'Two Road,2020-03-01,Y']);
+  await expectTrueCounts();
+
+  const [draft, assigned, started] = records.map(({ id }) => `/cases/${id}`);
+  await Promise.all([
+    ok(admin.patch(draft, { urgent: false, updatedAt: stamp() })),
+    ok(admin.patch(assigned, { dueDate: dayFromToday(-3), updatedAt: stamp() })),
+    ok(admin.post(`${started}/cancel`, { reason: 'Called off' })),
+    mergeOpenCounts(db),
+    mergeOpenCounts(db),
+  ]);
+  await expectTrueCounts();
+
+  const timesListed = db
+    .selectFrom('open_counts')
+    .select(({ fn }) => fn.countAll().as('times'))
+    .distinct()
+    .groupBy(['status', 'urgent', 'dueDate']);
+  await expect
+    .poll(() => mergeOpenCounts(db).then(() => timesListed.execute()), { timeout: 30_000 })
+    .toEqual([{ times: 1 }]);
+  await expectTrueCounts();
 });
 
 test('closed cases can be listed newest first', async () => {

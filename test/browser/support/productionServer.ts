@@ -4,7 +4,7 @@ import { connect } from '../../../server/db/connection';
 import { launchServer } from '../../support/installation';
 
 const EMPTY_EVERY_TABLE = sql`
-  truncate users, case_counters, sign_in_failures, company cascade;
+  truncate users, case_counters, open_counts, sign_in_failures, company cascade;
   insert into company default values`;
 
 /** The built server in a process of its own, on a throw-away database. */
