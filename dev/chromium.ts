@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { SetupError } from '../server/config';
+import { SetupError } from '../server/setupError';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 

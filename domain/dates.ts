@@ -19,6 +19,10 @@ export const hongKongDate = (moment: Moment): string => wallClock(moment).slice(
 /** The Hong Kong time of day, as `HH:MM`. */
 export const hongKongTime = (moment: Moment): string => wallClock(moment).slice(11, 16);
 
+/** As a spreadsheet reads it: `YYYY-MM-DD HH:MM`. */
+export const hongKongDateTime = (moment: Moment): string =>
+  `${hongKongDate(moment)} ${hongKongTime(moment)}`;
+
 /** The moment at which clocks in Hong Kong show this date and time. */
 export const hongKongMoment = (date: string, time = '00:00'): number =>
   Date.parse(`${date}T${time}:00.000Z`) - HONG_KONG_OFFSET;

@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import type { Mark, MarkColor } from './schemas/photo';
 
 export interface Size {
@@ -30,9 +31,6 @@ export type MarkShape =
   | (Pen & { type: 'arrow'; path: string; strokeWidth: number })
   // x is the middle of the text and y its baseline.
   | (Pen & { type: 'text'; x: number; y: number; value: string; fontSize: number; width: number });
-
-export const clamp = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value));
 
 /** Four decimals are finer than a pixel of the largest photo. */
 export const toFraction = (value: number): number => Number(clamp(value, 0, 1).toFixed(4));

@@ -5,7 +5,6 @@ import {
   formatReading,
   isHighMoisture,
   measuredPoints,
-  readingBefore,
   readingsToRepeat,
 } from './readings';
 
@@ -45,8 +44,8 @@ test('a reading is written with its bound and unit', () => {
 test('a point is followed across visits, however its label was typed', () => {
   const items = [moisture('Wall A', 40.3, 1), moisture('wall  a', 28.1, 3), moisture('Sill', 9, 3)];
   const [wall, sill] = measuredPoints(items);
-  expect(changeBetween(readingBefore(wall, '2027-03-03'), wall.latest)).toBe(-12.2);
-  expect(readingBefore(sill, '2027-03-03')).toBeUndefined();
+  expect(changeBetween(wall.readings.at(-2), wall.latest)).toBe(-12.2);
+  expect(sill.readings).toHaveLength(1);
 });
 
 test('repeating a visit offers its points that have no value today', () => {

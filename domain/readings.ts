@@ -17,6 +17,9 @@ type Measurement = Partial<ItemContent>;
 
 export const isReading = (item: ReportItem): item is Reading => item.kind === 'reading';
 
+/** The visit that a reading belongs to. */
+export const dayOf = (reading: Reading): string => hongKongDate(reading.recordedAt);
+
 export const isMoisture = ({ readingType, readingUnit }: Measurement): boolean =>
   readingType === 'moisture' && readingUnit === UNIT_OF_TYPE.moisture;
 
@@ -66,10 +69,6 @@ export function measuredPoints(items: readonly ReportItem[]): MeasuredPoint[] {
   return [...points.values()];
 }
 
-/** The point's last reading from a visit before this date. */
-export const readingBefore = (point: MeasuredPoint, date: string): Reading | undefined =>
-  point.readings.filter(reading => hongKongDate(reading.recordedAt) < date).pop();
-
 /** The difference, without binary rounding noise. Null when either value is only a bound. */
 export function changeBetween(earlier: Reading, later: Reading): number | null {
   if (earlier.readingQualifier || later.readingQualifier) return null;
@@ -78,7 +77,6 @@ export function changeBetween(earlier: Reading, later: Reading): number | null {
 
 /** Readings of the last measured visit whose points have no value today. */
 export function readingsToRepeat(items: readonly ReportItem[], today: string): Reading[] {
-  const dayOf = (reading: ReportItem) => hongKongDate(reading.recordedAt);
   const lastVisit = items
     .filter(isReading)
     .map(dayOf)

@@ -4,13 +4,14 @@ import { z } from 'zod';
 import { Refusal } from '../domain/errors';
 import { calendarDate, email } from '../domain/schemas/fields';
 import { newStaffSchema } from '../domain/schemas/user';
-import { readDatabaseUrl, SetupError } from './config';
+import { readDatabaseUrl } from './config';
 import { connect, type Database } from './db/connection';
 import { migrate } from './db/migrate';
 import { describeRefusal } from './http/errorReplies';
 import { parseInput } from './http/validation';
 import { eraseOldCases } from './retention/erase';
 import { runCommand } from './runCommand';
+import { SetupError } from './setupError';
 import { createAccount, findByEmail, resetPassword } from './users/accounts';
 
 const USAGE = `Usage: npm run -s cli -- <command>
@@ -62,7 +63,8 @@ runCommand(async () => {
     strict: false,
     options: OPTIONS,
   });
-  const command = COMMANDS[positionals.join(' ')];
+  const name = positionals.join(' ');
+  const command = Object.hasOwn(COMMANDS, name) && COMMANDS[name];
   if (!command) throw new SetupError(USAGE);
 
   const db = await connect(readDatabaseUrl(process.env));

@@ -1,8 +1,6 @@
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
-
-/** A fault in how the program was set up. Its message is shown alone, with no stack. */
-export class SetupError extends Error {}
+import { SetupError } from './setupError';
 
 function wholeNumber(min: number, max: number) {
   const error = `must be a whole number from ${min} to ${max}`;

@@ -1,5 +1,6 @@
-import { loadEnvFile, SetupError } from './config';
+import { loadEnvFile } from './config';
 import { Outage } from './outage';
+import { SetupError } from './setupError';
 
 /** Runs a program's body. A set-up fault or an outage ends it with one plain message. */
 export function runCommand(body: () => Promise<void>): void {

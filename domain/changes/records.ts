@@ -3,7 +3,7 @@ import { by } from '../order';
 import type { Case, Tombstone } from '../schemas/case';
 
 /** The most check-ins, items or notes that one case holds. */
-export const MAX_RECORDS = 1000;
+const MAX_RECORDS = 1000;
 
 export function assertRoomIn(records: readonly unknown[]): void {
   if (records.length >= MAX_RECORDS) throw new Refusal('case_full');

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CASE_STATUSES } from './case';
-import { id, text } from './fields';
+import { id, optionalParameter, text } from './fields';
+import { pageSchema } from './paging';
 
 export const CASE_VIEWS = ['open', 'today', 'overdue', 'due_soon'] as const;
 export type CaseView = (typeof CASE_VIEWS)[number];
@@ -8,12 +9,7 @@ export type CaseView = (typeof CASE_VIEWS)[number];
 /** A search stops counting closed cases here, and the app shows "1,000+". */
 export const SEARCH_COUNT_LIMIT = 1000;
 
-export const MAX_PAGE_SIZE = 200;
 export const MAX_SEARCH_LENGTH = 300;
-
-/** In a URL, `status=` means the same as leaving the filter out. */
-export const optionalParameter = <Schema extends z.ZodType>(schema: Schema) =>
-  z.preprocess(value => (value === '' ? undefined : value), schema.optional()).optional();
 
 export const caseFilterSchema = z.object({
   status: optionalParameter(z.enum(CASE_STATUSES)),
@@ -22,14 +18,6 @@ export const caseFilterSchema = z.object({
   assigneeId: optionalParameter(id),
 });
 export type CaseFilter = z.infer<typeof caseFilterSchema>;
-
-export const pageSchema = z.object({
-  limit: optionalParameter(z.coerce.number().int().min(1).max(MAX_PAGE_SIZE)).transform(
-    limit => limit ?? 50,
-  ),
-  cursor: optionalParameter(text(200)),
-});
-export type Page = z.infer<typeof pageSchema>;
 
 export const caseListQuerySchema = z.object({
   ...caseFilterSchema.shape,

@@ -64,3 +64,7 @@ export const email = requiredText(254)
   .regex(z.regexes.email, problem('notEmail'));
 
 export const fraction = numberBetween(0, 1);
+
+/** In a URL, `status=` means the same as leaving the filter out. */
+export const optionalParameter = <Schema extends z.ZodType>(schema: Schema) =>
+  z.preprocess(value => (value === '' ? undefined : value), schema.optional()).optional();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../problems';
-import { MAX_PAGE_SIZE } from './caseFilter';
 import { id } from './fields';
+import { MAX_PAGE_SIZE } from './paging';
 
 export const OVERVIEW_WEEKS = 8;
 export const AGENDA_DAYS = 7;

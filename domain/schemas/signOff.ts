@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { problem } from '../problems';
 import { fraction, id, instant, requiredText, text } from './fields';
 
-export const MAX_SIGNATURE_POINTS = 3000;
+const MAX_SIGNATURE_POINTS = 3000;
 
 /** Width over height of the box that a signature is drawn in, on screen and on paper. */
 export const SIGNATURE_ASPECT = 2;
@@ -18,7 +18,6 @@ export const signOffSchema = z.object({
   signedAt: z.string(),
   recordDigest: z.string(),
 });
-export type SignOff = z.infer<typeof signOffSchema>;
 
 export const signOffInputSchema = z.object({
   id,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { caseFilterSchema, optionalParameter } from './caseFilter';
-import { calendarDate } from './fields';
+import { caseSchema } from './case';
+import { caseFilterSchema } from './caseFilter';
+import { calendarDate, optionalParameter } from './fields';
 
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
@@ -92,21 +93,21 @@ const importColumnSchema = z.object({
 });
 export type ImportColumn = z.infer<typeof importColumnSchema>;
 
-const importedCaseSchema = z.object({
-  siteAddress: z.string(),
-  dueDate: z.string(),
-  reference: z.string(),
-  contactName: z.string(),
-  contactPhone: z.string(),
-  secondContactName: z.string(),
-  secondContactPhone: z.string(),
-  accessNote: z.string(),
-  description: z.string(),
-  urgent: z.boolean(),
-  nextVisitAt: z.string().nullable(),
-  requiredItems: z.number(),
-  assigneeId: z.string().nullable(),
-  assigneeName: z.string().nullable(),
+const importedCaseSchema = caseSchema.pick({
+  siteAddress: true,
+  dueDate: true,
+  reference: true,
+  contactName: true,
+  contactPhone: true,
+  secondContactName: true,
+  secondContactPhone: true,
+  accessNote: true,
+  description: true,
+  urgent: true,
+  nextVisitAt: true,
+  requiredItems: true,
+  assigneeId: true,
+  assigneeName: true,
 });
 
 /** A row is skipped, has errors, or becomes a case: never two of these. */
@@ -143,6 +144,11 @@ export type ImportReply = z.infer<typeof importReplySchema>;
 
 export const SPREADSHEET_FORMATS = ['xlsx', 'csv'] as const;
 export type SpreadsheetFormat = (typeof SPREADSHEET_FORMATS)[number];
+
+export const SPREADSHEET_TYPES: Record<SpreadsheetFormat, string> = {
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  csv: 'text/csv',
+};
 
 export const templateQuerySchema = z.object({
   format: z.enum(SPREADSHEET_FORMATS).default('xlsx'),

@@ -3,9 +3,9 @@ import DataLoader from 'dataloader';
 import { DAY, HOUR, toInstant } from '../../domain/dates';
 import { Refusal } from '../../domain/errors';
 import { userSchema, type User } from '../../domain/schemas/user';
-import { selectList } from '../cases/columns';
 import type { Database } from '../db/connection';
 import { queryJson } from '../db/queryJson';
+import { selectList } from '../db/selectList';
 
 const ACCESS_LIFETIME = HOUR;
 const REFRESH_LIFETIME = 90 * DAY;

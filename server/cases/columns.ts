@@ -4,6 +4,7 @@ import { historyEntrySchema } from '../../domain/schemas/history';
 import { itemSchema } from '../../domain/schemas/item';
 import { noteSchema } from '../../domain/schemas/note';
 import { photoSchema } from '../../domain/schemas/photo';
+import { selectList } from '../db/selectList';
 import type { CaseCollection, Tables } from '../db/tables';
 
 export interface ChildTable {
@@ -43,19 +44,6 @@ export const CASE_COLUMNS = caseSchema
   ]).options;
 
 export const SUMMARY_COLUMNS = CASE_COLUMNS.filter(column => column in caseSummarySchema.shape);
-
-export const quoted = (columns: readonly string[], prefix = ''): string =>
-  columns.map(column => `${prefix}"${column}"`).join(', ');
-
-const isInstant = (column: string) => /^at$|At$/.test(column) && column !== 'editedAt';
-
-/** A select list whose instants read as they do in the API, also inside JSON. */
-export const selectList = (table: string, columns: readonly string[]): string =>
-  columns
-    .map(column =>
-      isInstant(column) ? `iso(${table}."${column}") as "${column}"` : `${table}."${column}"`,
-    )
-    .join(', ');
 
 export const ASSIGNEE_COLUMNS = 'users.name as "assigneeName", users.active as "assigneeActive"';
 export const JOIN_ASSIGNEE = 'left join users on users.id = cases."assigneeId"';

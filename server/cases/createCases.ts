@@ -3,10 +3,11 @@ import { formatCaseNo } from '../../domain/caseList';
 import { openCase, type CaseOpening } from '../../domain/changes/openCase';
 import { hongKongDate } from '../../domain/dates';
 import type { Case } from '../../domain/schemas/case';
-import type { CaseEdit, NewCase } from '../../domain/schemas/caseInput';
+import type { NewCase } from '../../domain/schemas/caseInput';
 import type { Database } from '../db/connection';
 import { claimReceipt } from '../db/receipts';
-import { applyToCase, assignmentTo, replayOf, type CaseWork } from './changeCase';
+import { amendCase } from './amendCase';
+import { assignmentTo, replayOf, type CaseWork } from './caseWork';
 import { saveNewCases } from './saveCase';
 
 /** Raised inside the creating transaction, so numbers have neither gaps nor repeats. */
@@ -32,18 +33,6 @@ export async function openCases(work: CaseWork, openings: CaseOpening[]): Promis
   await saveNewCases(work.trx, outcomes);
   for (const outcome of outcomes) work.audience.add(outcome.case.assigneeId);
   return outcomes.map(outcome => outcome.case);
-}
-
-/** The case form's save: its fields and, when it names one, its assignee. */
-export async function amendCase(
-  work: CaseWork,
-  id: string,
-  { assigneeId, ...edit }: CaseEdit & { assigneeId?: string | null },
-): Promise<Case> {
-  const edited = await applyToCase(work, id, { op: 'edit', payload: edit });
-  if (assigneeId === undefined || assigneeId === edited.assigneeId) return edited;
-  const payload = { ...(await assignmentTo(work, assigneeId)), updatedAt: edit.updatedAt };
-  return applyToCase(work, id, { op: 'assign', payload });
 }
 
 /** A known id is an edit, so a form that was changed after a lost reply still makes one case. */

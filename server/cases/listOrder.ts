@@ -7,14 +7,15 @@ import { calendarDate, instant } from '../../domain/schemas/fields';
 import { parseInput, parseJsonField } from '../http/validation';
 import { IS_CLOSED, type Condition } from './filters';
 
+export const LIST_ORDER = sql`status, not urgent, "dueDate", serial`;
 export const SORT_COLUMNS = sql`status, urgent, "dueDate", "closedAt", serial`;
 
 /** Pages follow the last row's sort key, which costs the same at any depth. */
 const SORTS = {
   list: {
     only: [],
-    order: sql`status, not urgent, "dueDate", serial`,
-    after: sql`(status, not urgent, "dueDate", serial) >`,
+    order: LIST_ORDER,
+    after: sql`(${LIST_ORDER}) >`,
     keyOf: (row: CaseSummary) => [row.status, !row.urgent, row.dueDate, serialOf(row)],
     schema: z.object({
       cursor: z.tuple([z.enum(CASE_STATUSES), z.boolean(), calendarDate, z.int()]),

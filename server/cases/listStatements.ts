@@ -1,7 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { CaseStatus, CaseSummary } from '../../domain/schemas/case';
-import { MAX_PAGE_SIZE, SEARCH_COUNT_LIMIT } from '../../domain/schemas/caseFilter';
-import { ASSIGNEE_COLUMNS, JOIN_ASSIGNEE, selectList, SUMMARY_COLUMNS } from './columns';
+import { SEARCH_COUNT_LIMIT } from '../../domain/schemas/caseFilter';
+import { MAX_PAGE_SIZE } from '../../domain/schemas/paging';
+import { selectList } from '../db/selectList';
+import { ASSIGNEE_COLUMNS, JOIN_ASSIGNEE, SUMMARY_COLUMNS } from './columns';
 import { IS_CLOSED, IS_OPEN, type Condition } from './filters';
 import { SORT_COLUMNS } from './listOrder';
 

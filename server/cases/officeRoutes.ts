@@ -11,9 +11,10 @@ import { writeReplySchema } from '../../domain/schemas/replies';
 import { claimReceipt } from '../db/receipts';
 import { idParams, type Routes } from '../http/routes';
 import { ADMIN_ONLY, writerOf } from '../http/signInCheck';
-import { applyOnce, assignmentTo, replayOf, workOnCases } from './changeCase';
+import { amendCase } from './amendCase';
+import { applyOnce, assignmentTo, replayOf, workOnCases } from './caseWork';
 import { changeRoutesOn } from './changeRoute';
-import { amendCase, createCase } from './createCases';
+import { createCase } from './createCases';
 
 const response = { 200: writeReplySchema };
 

@@ -5,7 +5,8 @@ import type { Case } from '../../domain/schemas/case';
 import type { Actor } from '../../domain/schemas/user';
 import type { Database } from '../db/connection';
 import { queryJson } from '../db/queryJson';
-import { ASSIGNEE_COLUMNS, CASE_COLUMNS, COLLECTIONS, JOIN_ASSIGNEE, selectList } from './columns';
+import { selectList } from '../db/selectList';
+import { ASSIGNEE_COLUMNS, CASE_COLUMNS, COLLECTIONS, JOIN_ASSIGNEE } from './columns';
 
 export type StoredCase = Case & { pastAssigneeIds: string[] };
 

@@ -4,9 +4,10 @@ import type { Case } from '../../domain/schemas/case';
 import { searchTextOf } from '../../domain/search';
 import type { Database } from '../db/connection';
 import { insertReceipt, type Writer } from '../db/receipts';
+import { quoted } from '../db/selectList';
 import { insertAlerts } from '../notifications/insertAlerts';
 import { recordDeletion } from '../photos/deletedFiles';
-import { CASE_COLUMNS, CHILD_TABLES, quoted, type ChildTable } from './columns';
+import { CASE_COLUMNS, CHILD_TABLES, type ChildTable } from './columns';
 import type { Condition } from './filters';
 import type { StoredCase } from './readCase';
 

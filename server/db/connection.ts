@@ -2,8 +2,8 @@ import { userInfo } from 'node:os';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { SECOND, toInstant } from '../../domain/dates';
-import { SetupError } from '../config';
 import { reasonFor } from '../outage';
+import { SetupError } from '../setupError';
 import { poolForKysely } from './pool';
 import type { Tables } from './tables';
 

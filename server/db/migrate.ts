@@ -1,6 +1,6 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 import pg from 'pg';
-import { SetupError } from '../config';
+import { SetupError } from '../setupError';
 import type { Database } from './connection';
 import { MIGRATIONS } from './migrations';
 

@@ -1,8 +1,9 @@
 import type { Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { SECOND } from '../../domain/dates';
-import { SetupError, type Settings } from '../config';
+import type { Settings } from '../config';
 import { reasonFor } from '../outage';
+import { SetupError } from '../setupError';
 
 const LONGEST_DRAIN = 30 * SECOND;
 const DRAIN_CHECK_MS = 50;

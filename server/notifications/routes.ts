@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { markReadSchema } from '../../domain/schemas/alert';
-import { optionalParameter, pageSchema } from '../../domain/schemas/caseFilter';
+import { optionalParameter } from '../../domain/schemas/fields';
+import { pageSchema } from '../../domain/schemas/paging';
 import { alertListReplySchema, unreadReplySchema } from '../../domain/schemas/replies';
 import type { Routes } from '../http/routes';
 import { countUnread, listAlerts, markRead } from './inbox';

@@ -4,7 +4,7 @@ import {
   bulkAssignmentSchema,
   overviewSchema,
 } from '../../domain/schemas/office';
-import { applyToCase, assignmentTo, workOnCases } from '../cases/changeCase';
+import { applyToCase, assignmentTo, workOnCases } from '../cases/caseWork';
 import { claimReceipt } from '../db/receipts';
 import type { Routes } from '../http/routes';
 import { ADMIN_ONLY, writerOf } from '../http/signInCheck';

@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 import { AwsClient } from 'aws4fetch';
 import { SECOND } from '../../domain/dates';
-import { SetupError, type BucketSettings } from '../config';
+import type { BucketSettings } from '../config';
 import { reasonFor } from '../outage';
+import { SetupError } from '../setupError';
 import { reportingOutages, type PhotoStore } from './photoStore';
 
 const LONGEST_CALL = 20 * SECOND;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import * as fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { SetupError } from '../config';
 import { reasonFor } from '../outage';
+import { SetupError } from '../setupError';
 import { reportingOutages, type PhotoStore } from './photoStore';
 
 /** 256 subfolders keep each one small enough to list and back up. */

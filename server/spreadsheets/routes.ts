@@ -7,6 +7,7 @@ import {
   importQuerySchema,
   importReplySchema,
   MAX_IMPORT_BYTES,
+  SPREADSHEET_TYPES,
   templateQuerySchema,
   type SpreadsheetFormat,
 } from '../../domain/schemas/spreadsheet';
@@ -20,13 +21,12 @@ import { translatorFor } from '../translate';
 import { casePages, countReadings, idsInListOrder, readingPages } from './export/exportRows';
 import { caseSheet, readingSheet, templateSheets } from './export/sheets';
 import type { OutputSheet } from './files/outputSheet';
-import { XLSX_TYPE } from './files/workbookXml';
 import { writeCsv } from './files/writeCsv';
 import { MAX_SHEET_ROWS, writeWorkbook } from './files/writeWorkbook';
 import { confirmImport, previewImport } from './import/importCases';
 import { describeImport } from './import/importReply';
 
-const sendsFile = [XLSX_TYPE, 'text/csv'];
+const sendsFile = Object.values(SPREADSHEET_TYPES);
 
 const languageOf = (request: FastifyRequest) => languageFor(request.headers['accept-language']);
 
@@ -39,8 +39,8 @@ function sendSheets(
 ) {
   reply.header('content-disposition', `attachment; filename="${name}.${format}"`);
   return format === 'csv'
-    ? reply.type('text/csv; charset=utf-8').send(writeCsv(sheets[0]))
-    : reply.type(XLSX_TYPE).send(writeWorkbook(sheets));
+    ? reply.type(`${SPREADSHEET_TYPES.csv}; charset=utf-8`).send(writeCsv(sheets[0]))
+    : reply.type(SPREADSHEET_TYPES.xlsx).send(writeWorkbook(sheets));
 }
 
 export const spreadsheetRoutes: Routes = async (app, services) => {

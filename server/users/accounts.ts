@@ -6,6 +6,7 @@ import type { Actor, NewStaff, StaffEdit, StaffMember, User } from '../../domain
 import { assertStaffEditAllowed } from '../../domain/staff';
 import { hashPassword, newTemporaryPassword } from '../auth/passwords';
 import { endSessionsOf } from '../auth/sessions';
+import { IS_OPEN } from '../cases/filters';
 import { violates, type Database } from '../db/connection';
 import { USER_COLUMNS } from './columns';
 
@@ -24,7 +25,7 @@ const selectStaff = (db: Database) =>
     .selectFrom('users')
     .select(USER_COLUMNS)
     .select(
-      sql<number>`(select count(*) from cases where "assigneeId" = users.id and status < 'closed')`.as(
+      sql<number>`(select count(*) from cases where "assigneeId" = users.id and ${IS_OPEN})`.as(
         'openCases',
       ),
     );

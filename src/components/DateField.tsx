@@ -1,7 +1,7 @@
 import { formatDate } from '../../locales/dateText';
 import { useDevice } from '../hooks/contexts';
 import { useText } from '../text';
-import { Field, IconButton, type FieldProps } from './ui';
+import { ClearButton, Field, type FieldProps } from './ui';
 
 export interface DateFieldProps extends FieldProps {
   mode?: 'date' | 'time';
@@ -22,14 +22,7 @@ export function DateField({ mode = 'date', value, maxDate, onChange, ...field }:
         language={language}
         text={text || t(`common.choose.${mode}`)}
       />
-      {value && !field.required ? (
-        <IconButton
-          icon="x"
-          variant="plain"
-          label={t('common.clear')}
-          onPress={() => onChange('')}
-        />
-      ) : null}
+      {value && !field.required ? <ClearButton onPress={() => onChange('')} /> : null}
     </Field>
   );
 }

@@ -138,5 +138,3 @@ export function createAccount(device: CoreDevice, disk: Disk, store: AppStore, t
     close: () => inTurn(closeWorkspace),
   };
 }
-
-export type Account = ReturnType<typeof createAccount>;

@@ -1,5 +1,5 @@
+import { clamp } from '../../domain/clamp';
 import { SECOND } from '../../domain/dates';
-import { clamp } from '../../domain/marks';
 import { POLL_HOLD, type SyncState } from '../../domain/schemas/sync';
 import { getSyncState } from '../api/sync/requests';
 import { linkUpdated } from '../redux/link/slice';

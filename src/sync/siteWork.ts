@@ -1,18 +1,17 @@
 import pLimit from 'p-limit';
 import { v4 as newId } from 'uuid';
-import { z } from 'zod';
-import { momentAfter, SECOND, toInstant } from '../../domain/dates';
+import { momentAfter, toInstant } from '../../domain/dates';
 import { Refusal } from '../../domain/errors';
 import { problemsByField } from '../../domain/problems';
 import { siteChangeSchema, type SiteChange } from '../../domain/schemas/change';
 import type { Case } from '../../domain/schemas/case';
-import { checkInInputSchema } from '../../domain/schemas/checkIn';
 import type { PhotoMeta } from '../../domain/schemas/photo';
 import { localFailure } from '../api/failure';
 import type { Picture } from '../device/camera';
-import { FIX_DEADLINE, type LocationResult } from '../device/location';
+import type { LocationResult } from '../device/location';
 import { UNTRIED, type QueueEntry } from '../redux/queue/entry';
 import { located, queued, removed, requeued, retried } from '../redux/queue/slice';
+import { beforeDeadline, locationFields } from './checkInPosition';
 import type { SyncContext } from './context';
 import { discardEntries, dropObsolete, photoIdsOf, releasePhotos } from './removal';
 import { applyEntry, type WorkingCasesSelector } from './replay';
@@ -24,8 +23,6 @@ export type CaseRef = Pick<Case, 'id' | 'caseNo' | 'updatedAt'>;
 
 /** Given the stamp for `updatedAt`, returns the changes to save together. */
 type Compose = (updatedAt: string) => SiteChange[];
-
-const fixSchema = z.object(checkInInputSchema.shape).partial();
 
 /** Every write of a technician's. Each resolves only once it is on disk, online or not. */
 export function createSiteWork(context: SyncContext, sender: Sender, select: WorkingCasesSelector) {
@@ -80,34 +77,24 @@ export function createSiteWork(context: SyncContext, sender: Sender, select: Wor
     (await inTurn(enqueue, seen, compose)).release();
   }
 
-  function locationFields(result: LocationResult) {
-    if (result.status !== 'recorded') return { locationStatus: result.status };
-    const { status, takenAt, ...position } = result;
-    const fixAgeS = Math.max(0, Math.round((device.clock.now() - takenAt) / SECOND));
-    const fix = { locationStatus: status, ...position, fixAgeS };
-    // A receiver's nonsense must not get the whole check-in refused.
-    return fixSchema.safeParse(fix).success ? fix : { locationStatus: 'unavailable' as const };
-  }
-
   /** The time is saved at once. The entry, but not the technician, then waits for the position. */
   async function checkIn(seen: CaseRef, location: LocationResult | Promise<LocationResult>) {
     const isKnown = 'status' in location;
     const payload = {
       id: newId(),
       arrivedAt: toInstant(now()),
-      ...locationFields(isKnown ? location : { status: 'unavailable' }),
+      ...locationFields(device.clock, isKnown ? location : { status: 'unavailable' }),
     };
     const { ids, release } = await inTurn(enqueue, seen, () => [
       { op: 'checkIn' as const, payload },
     ]);
     if (isKnown) return release();
 
-    void new Promise<LocationResult | undefined>(resolve => {
-      const cancel = device.clock.after(FIX_DEADLINE, () => resolve(undefined));
-      void location.then(resolve).finally(cancel);
-    }).then(result => {
+    void beforeDeadline(device.clock, location).then(result => {
       if (result)
-        ids.forEach(id => store.dispatch(located({ id, location: locationFields(result) })));
+        ids.forEach(id =>
+          store.dispatch(located({ id, location: locationFields(device.clock, result) })),
+        );
       void store.flush();
       release();
     });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { applyChange } from '../../domain/changes/applyChange';
-import { applyToCase, assignmentTo, workOnCases } from '../../server/cases/changeCase';
+import { applyToCase, assignmentTo, workOnCases } from '../../server/cases/caseWork';
 import { loadCase } from '../../server/cases/readCase';
 import { saveIfUncontested } from '../../server/cases/saveCase';
 import { ok } from '../support/client';

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
+import { newDice } from '../../dev/dice';
 import { MINUTE, SECOND } from '../../domain/dates';
 import { POLL_HOLD } from '../../domain/schemas/sync';
 import { readCase } from '../support/firm';
 import { picture } from '../support/inputs';
 import { controlTime, START } from '../support/time';
 import * as check from './checks';
-import { newDice } from './dice';
 import { newHandset } from './handset';
 import { newLedger } from './ledger';
 import { addCase, takeStep } from './steps';

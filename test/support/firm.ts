@@ -36,7 +36,7 @@ export const openCase = async (admin, fields = {}) =>
 export const readCase = async (person, id) => (await ok(person.get(`/cases/${id}`))).case;
 
 /** Adds everything that Submit asks for. */
-export async function completeVisit(technician, id) {
+async function completeVisit(technician, id) {
   await ok(technician.post(`/cases/${id}/checkins`, checkIn()));
   await ok(technician.post(`/cases/${id}/photos`, await photoForm()));
   await ok(technician.post(`/cases/${id}/items`, inspectionDate()));

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
-import { hongKongDate, hongKongTime } from '../../../domain/dates';
+import { hongKongDateTime } from '../../../domain/dates';
 import { NEEDS_GUARD } from '../../spreadsheets/files/formulaGuard';
 import { describeItem, type NumberedPhoto } from '../photoIndex';
 import type { Copy } from './fileNames';
@@ -17,10 +17,7 @@ export function photoList(t: TFunction, files: ListedFile[]): Buffer {
     [t('pdf.list.number'), ({ photo }) => photo.number],
     [t('pdf.list.file'), ({ path }) => path],
     [t('pdf.list.copy'), ({ copy }) => t(`pdf.list.${copy}`)],
-    [
-      t('pdf.list.localTime'),
-      ({ photo }) => `${hongKongDate(photo.takenAt)} ${hongKongTime(photo.takenAt)}`,
-    ],
+    [t('pdf.list.localTime'), ({ photo }) => hongKongDateTime(photo.takenAt)],
     [t('pdf.list.instant'), ({ photo }) => photo.takenAt],
     [t('pdf.list.source'), ({ photo }) => t(`pdf.list.${photo.source}`)],
     [t('pdf.list.item'), ({ photo }) => describeItem(t, photo.item)],

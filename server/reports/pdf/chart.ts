@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import {
+  dayOf,
   isMoisture,
   measuredPoints,
   MOISTURE_THRESHOLD,
@@ -12,7 +13,7 @@ import { drawMarker, drawSeriesLine, SERIES_LOOKS, type SeriesLook } from './cha
 import { drawLine, drawLines, drawRule, type Doc } from './draw';
 import type { Block } from './flow';
 import { inGroupsOf } from './groups';
-import { dayOf, daysOf } from './measuredDays';
+import { daysOf } from './measuredDays';
 import type { Report } from './report';
 import { BODY, INK, TYPE } from './theme';
 

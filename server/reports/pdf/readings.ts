@@ -1,4 +1,5 @@
 import {
+  dayOf,
   formatReading,
   isHighMoisture,
   measuredPoints,
@@ -12,7 +13,7 @@ import { asOneLine } from '../text/wrap';
 import { footnote } from './blocks';
 import type { Block } from './flow';
 import { inGroupsOf } from './groups';
-import { dayOf, daysOf } from './measuredDays';
+import { daysOf } from './measuredDays';
 import type { Report } from './report';
 import { strong, table, type Cell, type Column } from './table';
 import { INK, TYPE } from './theme';

@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import type { Case } from '../../../domain/schemas/case';
 import type { ReportItem } from '../../../domain/schemas/item';
-import { ASSIGNEE_COLUMNS, CASE_COLUMNS, JOIN_ASSIGNEE, selectList } from '../../cases/columns';
+import { ASSIGNEE_COLUMNS, CASE_COLUMNS, JOIN_ASSIGNEE } from '../../cases/columns';
 import { allOf, type Condition } from '../../cases/filters';
+import { LIST_ORDER } from '../../cases/listOrder';
 import type { Database } from '../../db/connection';
+import { selectList } from '../../db/selectList';
 import type { CaseCollection } from '../../db/tables';
 import { inBatches } from '../batches';
 
@@ -25,7 +27,7 @@ const CASE_FIELDS = sql.raw(`${selectList('cases', EXPORTED_COLUMNS)}, ${ASSIGNE
  */
 export async function idsInListOrder(db: Database, conditions: Condition[]): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`select id from cases where ${allOf(conditions)}
-    order by status, not urgent, "dueDate", serial`.execute(db);
+    order by ${LIST_ORDER}`.execute(db);
   return rows.map(row => row.id);
 }
 

@@ -1,4 +1,4 @@
-import { hongKongDate, hongKongTime } from '../../../domain/dates';
+import { hongKongDateTime } from '../../../domain/dates';
 import { unitOf } from '../../../domain/readings';
 import { TEXT, type Language } from '../../../locales';
 import type { CellKind, OutputRow, OutputSheet } from '../files/outputSheet';
@@ -20,8 +20,7 @@ type Column<Row> = [
   valueOf: (row: Row, words: Words) => OutputRow[number],
 ];
 
-const onTheClock = (instant: string | null) =>
-  instant && `${hongKongDate(instant)} ${hongKongTime(instant)}`;
+const onTheClock = (instant: string | null) => instant && hongKongDateTime(instant);
 
 const statusOf = ({ status, cancelReason }: ExportedCase, words: Words) =>
   words.statuses[cancelReason === null ? status : 'cancelled'];

@@ -9,8 +9,6 @@ const PACKAGE = 'http://schemas.openxmlformats.org/package/2006';
 const RELATIONSHIP = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 
-export const XLSX_TYPE = `${CONTENT_TYPE}.sheet`;
-
 /** Positions in `cellXfs` below. */
 const STYLE_OF = { number: 0, text: 1, date: 2, dateTime: 3, heading: 4 };
 

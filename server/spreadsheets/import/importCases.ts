@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { CaseOpening } from '../../../domain/changes/openCase';
 import { Refusal } from '../../../domain/errors';
-import { assignmentTo, workOnCases, type CaseWork } from '../../cases/changeCase';
+import { assignmentTo, workOnCases, type CaseWork } from '../../cases/caseWork';
 import { openCases } from '../../cases/createCases';
 import type { Database } from '../../db/connection';
 import { claimReceipt, type Writer } from '../../db/receipts';

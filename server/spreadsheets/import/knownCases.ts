@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { caseFieldsSchema, type CaseFields } from '../../../domain/schemas/caseInput';
-import { selectList } from '../../cases/columns';
 import type { Condition } from '../../cases/filters';
 import type { StoredCase } from '../../cases/readCase';
 import type { Database } from '../../db/connection';
+import { selectList } from '../../db/selectList';
 import type { ReadRow } from './readRow';
 
 export type KnownCase = Pick<StoredCase, 'id' | 'caseNo'>;

@@ -1,4 +1,4 @@
-import { hongKongDate, hongKongTime } from '../../../domain/dates';
+import { hongKongDateTime } from '../../../domain/dates';
 import { calendarDate } from '../../../domain/schemas/fields';
 import { textOfSerial } from '../files/serialDates';
 import { plainForm } from './words';
@@ -71,7 +71,7 @@ const isRealDate = (date: string) => calendarDate.safeParse(date).success;
 function spelledOut(text: string, dayZero: number) {
   if (SERIAL.test(text)) return textOfSerial(Number(text), dayZero);
   const moment = ZONED_INSTANT.test(text) && isRealDate(text.slice(0, 10)) && Date.parse(text);
-  return moment ? `${hongKongDate(moment)} ${hongKongTime(moment)}` : text;
+  return moment ? hongKongDateTime(moment) : text;
 }
 
 /** A date, and perhaps a time, as a person or a spreadsheet wrote it. */

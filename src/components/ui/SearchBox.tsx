@@ -1,8 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useText } from '../../text';
 import { colors, glass, radii, shadows, space } from '../../theme';
+import { ClearButton } from './ClearButton';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 import { inputStyles } from './InputField';
 
 interface Props {
@@ -12,7 +11,6 @@ interface Props {
 }
 
 export function SearchBox({ label, value, onChange }: Props) {
-  const { t } = useText();
   return (
     <View style={styles.box}>
       <Icon name="search" color={colors.secondary} />
@@ -27,14 +25,7 @@ export function SearchBox({ label, value, onChange }: Props) {
         enterKeyHint="search"
         style={inputStyles.input}
       />
-      {value ? (
-        <IconButton
-          icon="x"
-          variant="plain"
-          label={t('common.clear')}
-          onPress={() => onChange('')}
-        />
-      ) : null}
+      {value ? <ClearButton onPress={() => onChange('')} /> : null}
     </View>
   );
 }

@@ -7,6 +7,7 @@ export * from './Button';
 export * from './CardBones';
 export * from './Chip';
 export * from './ChoiceCards';
+export * from './ClearButton';
 export * from './Confirmation';
 export * from './Dialog';
 export * from './Drawer';

@@ -1,5 +1,4 @@
-import { hongKongDate } from '../../../domain/dates';
-import { changeBetween, measuredPoints, type Reading } from '../../../domain/readings';
+import { changeBetween, dayOf, measuredPoints, type Reading } from '../../../domain/readings';
 import type { ReportItem } from '../../../domain/schemas/item';
 
 const VISITS_IN_A_TREND = 8;
@@ -17,7 +16,7 @@ export function trendsById(items: readonly ReportItem[]): Map<string, Trend> {
     const lastOfEachVisit: Reading[] = [];
     for (const reading of readings) {
       const last = lastOfEachVisit.at(-1);
-      if (last && hongKongDate(last.recordedAt) === hongKongDate(reading.recordedAt)) {
+      if (last && dayOf(last) === dayOf(reading)) {
         lastOfEachVisit.pop();
       }
       const previous = lastOfEachVisit.at(-1);

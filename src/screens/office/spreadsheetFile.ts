@@ -1,9 +1,4 @@
-import type { SpreadsheetFormat } from '../../../domain/schemas/spreadsheet';
-
-const TYPES: Record<SpreadsheetFormat, string> = {
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  csv: 'text/csv',
-};
+import { SPREADSHEET_TYPES, type SpreadsheetFormat } from '../../../domain/schemas/spreadsheet';
 
 export const spreadsheetFile = (
   url: string,
@@ -14,5 +9,5 @@ export const spreadsheetFile = (
   url,
   params: { ...filter, format },
   name: `${name}.${format}`,
-  type: TYPES[format],
+  type: SPREADSHEET_TYPES[format],
 });

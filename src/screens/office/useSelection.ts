@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { CaseSummary } from '../../../domain/schemas/case';
-import { MAX_PAGE_SIZE } from '../../../domain/schemas/caseFilter';
+import { MAX_PAGE_SIZE } from '../../../domain/schemas/paging';
 
 /** The cases ticked for assigning together. `ticked` is undefined until selecting starts. */
 export function useSelection() {

@@ -1,11 +1,5 @@
-import {
-  clamp,
-  longEdgeOf,
-  shapeOf,
-  toFraction,
-  type Point,
-  type Size,
-} from '../../../domain/marks';
+import { clamp } from '../../../domain/clamp';
+import { longEdgeOf, shapeOf, toFraction, type Point, type Size } from '../../../domain/marks';
 import type { Mark, MarkColor } from '../../../domain/schemas/photo';
 
 // Every point here is in fractions of the photo, and every size is the photo's as shown.

@@ -1,4 +1,5 @@
-import { clamp, fitInside, type Point, type Size } from '../../../domain/marks';
+import { clamp } from '../../../domain/clamp';
+import { fitInside, type Point, type Size } from '../../../domain/marks';
 
 export const MAX_ZOOM = 6;
 

@@ -1,5 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
-import { clamp } from '../../../../domain/marks';
+import { clamp } from '../../../../domain/clamp';
 import { parseDecimal } from '../../../../domain/typedInput';
 import { useField, type Bound } from '../../../components/form/fields';
 import { IconButton, InputField, type FieldProps } from '../../../components/ui';
