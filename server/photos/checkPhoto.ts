@@ -12,6 +12,8 @@ const [START_OF_SCAN, PADDING] = [0xda, 0xff];
 
 // Each picture is read once, so libvips' cache would only hold memory.
 sharp.cache(false);
+// Several pictures are worked on at once, so more threads for each would only add memory.
+sharp.concurrency(1);
 
 export interface CheckedPhoto {
   bytes: Buffer;

@@ -1,8 +1,7 @@
 import pLimit from 'p-limit';
 import type { PhotoStore } from '../photos/photoStore';
 
-// Enough to keep Node's four worker threads busy, and few enough that a sign-in or an upload,
-// which need those threads too, waits for one picture at most.
+// Leaves some of Node's worker threads free for sign-ins and uploads.
 const limit = pLimit(6);
 
 /** Reads a stored photo and works on it in its turn, unless nobody is waiting for it by then. */

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { ZipFile } from 'yazl';
 import type { Case } from '../../../domain/schemas/case';
 import type { PhotoStore } from '../../photos/photoStore';
-import { numberPhotos, type NumberedPhoto } from '../photoIndex';
+import { numberPhotos } from '../photoIndex';
 import { workOnPhoto } from '../photoWork';
 import { pathOfCopy, type Copy } from './fileNames';
 import { markedCopy } from './markedCopy';
@@ -17,7 +17,10 @@ const COMPRESSION_LEVEL = 1;
 // Marking a photo at full size takes much time and memory, so all archives share two turns.
 const inTurn = pLimit(2);
 
-/** Each file is made only when the reader has taken the one before, so one photo is held at a time. */
+// Enough for one archive to use both turns, since every other file may be an unmarked one.
+const FILES_AHEAD = 3;
+
+/** Files are made only as the reader nears them, so an archive holds a few photos at a time. */
 export function streamArchive(
   store: PhotoStore,
   record: Case,
@@ -32,31 +35,45 @@ export function streamArchive(
   function addFile(path: string, modifiedAt: string, make: () => Promise<Buffer>) {
     const options = { mtime: new Date(modifiedAt), compressionLevel: COMPRESSION_LEVEL };
     zip.addReadStreamLazy(path, options, provide => {
-      inTurn(make).then(
+      make().then(
         bytes => provide(null, Readable.from(bytes)),
         error => zip.emit('error', error),
       );
     });
   }
 
-  const listed: ListedFile[] = [];
-  function addCopy(photo: NumberedPhoto, copy: Copy) {
-    const path = pathOfCopy(t, record.caseNo, photo, copy);
-    addFile(path, photo.takenAt, () =>
-      workOnPhoto(store, photo.objectKey, signal, async original => {
-        const marked = copy === 'marked' ? await markedCopy(original, photo) : undefined;
-        // An unmarked photo is listed with its digest from upload, so a later change to it shows.
-        listed.push({ path, copy, photo, sha256: marked ? hash('sha256', marked) : photo.sha256 });
-        return marked ?? original;
-      }),
-    );
+  const files = numberPhotos(record).flatMap(photo => {
+    const copies: Copy[] = photo.annotations.length > 0 ? ['unmarked', 'marked'] : ['unmarked'];
+    // An unmarked photo keeps its digest from upload, so a later change to it shows.
+    return copies.map((copy): ListedFile => ({
+      path: pathOfCopy(t, record.caseNo, photo, copy),
+      copy,
+      photo,
+      sha256: photo.sha256,
+    }));
+  });
+
+  function begin(file: ListedFile) {
+    const bytes = inTurn(workOnPhoto, store, file.photo.objectKey, signal, async original => {
+      if (file.copy === 'unmarked') return original;
+      const marked = await markedCopy(original, file.photo);
+      file.sha256 = hash('sha256', marked);
+      return marked;
+    });
+    // A failure is reported when the reader reaches the file.
+    bytes.catch(() => undefined);
+    return bytes;
   }
 
-  for (const photo of numberPhotos(record)) {
-    addCopy(photo, 'unmarked');
-    if (photo.annotations.length > 0) addCopy(photo, 'marked');
+  const waiting = [...files];
+  const begun: Promise<Buffer>[] = [];
+  function nextFile() {
+    begun.push(...waiting.splice(0, 1 + FILES_AHEAD - begun.length).map(begin));
+    return begun.shift() as Promise<Buffer>;
   }
-  addFile('photos.csv', record.updatedAt, async () => photoList(t, listed));
+
+  for (const { path, photo } of files) addFile(path, photo.takenAt, nextFile);
+  addFile('photos.csv', record.updatedAt, async () => photoList(t, files));
   zip.end();
   return output;
 }
