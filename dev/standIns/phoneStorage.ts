@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+import { createStore, delMany, getMany, keys, promisifyRequest } from 'idb-keyval';
 import type { Table } from '../../web/device/tables';
 
 const hold = (name: string, options: LockOptions) =>
@@ -27,7 +27,13 @@ function lastingTable<Value>(name: string): Table<Value> {
   return {
     keys: () => keys<string>(store),
     getMany: wanted => getMany<Value>(wanted, store),
-    setMany: entries => setMany(entries, store),
+    setMany: entries =>
+      store('readwrite', values => {
+        for (const [key, value] of entries) values.put(value, key);
+        // Like a phone's storage, it finishes the write without waiting for the app's thread.
+        values.transaction.commit();
+        return promisifyRequest(values.transaction);
+      }),
     removeMany: unwanted => delMany(unwanted, store),
   };
 }

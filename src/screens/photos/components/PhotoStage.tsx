@@ -9,6 +9,7 @@ import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useText } from '../../../text';
 import { space } from '../../../theme';
 import { MAX_ZOOM, pin, place, pointOnPhoto, visiblePart, WHOLE_PHOTO } from '../viewport';
+import { DrawnMark } from './DrawnMark';
 import { MarkLayer } from './MarkLayer';
 
 /** What one finger's drag does. Points are fractions of the photo. */
@@ -30,17 +31,10 @@ interface Props {
   onDragStart(from: Point, shown: Size, isZoomed: boolean): Drag | undefined;
 }
 
-/** A layer of its own, so that nothing else is drawn again while a finger moves. */
-function MovingMark({
-  moving,
-  ...layer
-}: {
-  moving: Signal<Mark | null>;
-  photo: Size;
-  viewBox: string;
-}) {
+/** Follows the finger by itself, so that nothing else is drawn again while it moves. */
+function MovingMark({ moving, photo }: { moving: Signal<Mark | null>; photo: Size }) {
   const mark = useSyncExternalStore(moving.subscribe, moving.get);
-  return mark && <MarkLayer marks={[mark]} {...layer} />;
+  return mark && <DrawnMark mark={mark} width={photo.width} height={photo.height} />;
 }
 
 function Canvas({
@@ -121,7 +115,9 @@ function Canvas({
               marks={marks.filter(mark => mark !== lifted)}
               {...{ photo, viewBox, selected }}
             />
-            <MovingMark {...{ moving, photo, viewBox }} />
+            <MarkLayer {...{ photo, viewBox }}>
+              <MovingMark {...{ moving, photo }} />
+            </MarkLayer>
           </View>
         </View>
       </GestureDetector>
