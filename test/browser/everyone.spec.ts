@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { DAY } from '../../domain/dates';
-import { LANGUAGES, TEXT } from '../../locales';
+import { LANGUAGES } from '../../locales';
 import { ok } from '../support/client';
 import { addPerson } from '../support/firm';
 import { dayFromToday, note, reading, signOff, stamp } from '../support/inputs';
@@ -48,24 +48,22 @@ function findOutOfReach() {
     .map(node => node.textContent || node.ariaLabel);
 }
 
-async function findSeriousFaults(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
-}
-
-function inspector({ page, words }, testInfo) {
+function inspector({ page }, testInfo) {
   let count = 0;
   return async landmark => {
     await expect(landmark.first()).toBeVisible();
     await page.evaluate(doubleText);
     await expect.poll(() => page.evaluate(findOutOfReach)).toEqual([]);
-    // Roles and colours are the same in every language.
-    if (words === TEXT.en) expect.soft(await findSeriousFaults(page)).toEqual([]);
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    const serious = violations.filter(
+      ({ impact }) => impact === 'serious' || impact === 'critical',
+    );
+    expect
+      .soft(serious.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`)))
+      .toEqual([]);
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: testInfo.outputPath(`${(count += 1)}.png`) });
   };
